@@ -1,0 +1,3 @@
+export * from './exercises';
+export * from './exercise-text';
+export * from './nutrition';
