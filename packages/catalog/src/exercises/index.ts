@@ -1,1 +1,2 @@
-export {};
+export * from './exercises';
+export * from './types';
