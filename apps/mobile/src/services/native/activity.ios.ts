@@ -1,0 +1,1 @@
+export { createHealthKitActivity as createNativeActivity } from './health-kit';
