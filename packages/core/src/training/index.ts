@@ -1,1 +1,12 @@
-export {};
+export * from './achievement-catalog';
+export * from './achievements';
+export * from './day-status';
+export type { HoldTimer } from './hold-timer';
+export * from './prescription';
+export * from './records';
+export * from './session-machine';
+export * from './session-state';
+export * from './swap-options';
+export * from './target-conversion';
+export * from './totals';
+export * from './xp';
