@@ -1,1 +1,5 @@
-export {};
+export { assessTarget, type TargetAssessment } from './assess-target';
+export { estimateBodyFat } from './body-fat';
+export { calculateProjection } from './formula';
+export type { HorizonRanges, ProjectionEstimate, ProjectionInput } from './types';
+export { parseProjectionEstimate } from './validation';
