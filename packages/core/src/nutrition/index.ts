@@ -1,1 +1,2 @@
-export {};
+export * from './nutrients';
+export * from './targets';
