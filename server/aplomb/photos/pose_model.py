@@ -86,8 +86,9 @@ class PoseModel:
             crop = _refine_crop(crop, inference)
             model_input = _extract_crop(image, crop)
             inference = self._run_inference(model_input)
-        if inference.person_probability < MIN_PERSON_PROBABILITY:
-            return None
+            # Checked on every pass: refining an empty crop can converge on a person who is not there.
+            if inference.person_probability < MIN_PERSON_PROBABILITY:
+                return None
 
         mirrored = self._run_inference(model_input[:, ::-1])
         mirrored_points = mirrored.points[MIRRORED_INDICES]
@@ -99,7 +100,9 @@ class PoseModel:
             flags=cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP,
         )
         return Pose(
-            points=crop.to_image_points((inference.points[:LANDMARK_COUNT] + mirrored_points) / 2),
+            points=crop.to_image_points(
+                np.mean([inference.points[:LANDMARK_COUNT], mirrored_points], axis=0)
+            ),
             presence=inference.presence[:LANDMARK_COUNT],
             world_points=inference.world_points[:LANDMARK_COUNT],
             mask=np.asarray(mask, dtype=np.float32),
