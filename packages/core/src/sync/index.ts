@@ -1,1 +1,3 @@
-export {};
+export * from './batches';
+export * from './retry-delay';
+export * from './updated-at';

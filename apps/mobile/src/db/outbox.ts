@@ -1,0 +1,20 @@
+import { count, isNotNull, isNull } from 'drizzle-orm';
+
+import type { Queryable } from './database';
+import { outbox, type OutboxEntry } from './schema/sync';
+
+export async function countPendingRows(database: Queryable): Promise<number> {
+  const [result] = await database
+    .select({ rowCount: count() })
+    .from(outbox)
+    .where(isNull(outbox.rejectionCode));
+  return result?.rowCount ?? 0;
+}
+
+export function readRejectedEntries(database: Queryable): Promise<OutboxEntry[]> {
+  return database.select().from(outbox).where(isNotNull(outbox.rejectionCode));
+}
+
+export async function requeueRejectedRows(database: Queryable): Promise<void> {
+  await database.update(outbox).set({ rejectionCode: null }).where(isNotNull(outbox.rejectionCode));
+}

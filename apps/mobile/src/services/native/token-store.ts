@@ -1,0 +1,16 @@
+import * as SecureStore from 'expo-secure-store';
+
+import { parseCredentials, type TokenStore } from '../token-store';
+
+const STORAGE_KEY = 'credentials';
+
+// A workout continues while the screen is locked, when the default accessibility would refuse a renewed token.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export function createNativeTokenStore(): TokenStore {
+  return {
+    read: async () => parseCredentials(await SecureStore.getItemAsync(STORAGE_KEY, OPTIONS)),
+    write: (credentials) => SecureStore.setItemAsync(STORAGE_KEY, JSON.stringify(credentials), OPTIONS),
+    clear: () => SecureStore.deleteItemAsync(STORAGE_KEY, OPTIONS),
+  };
+}
