@@ -1,0 +1,34 @@
+"""Derives the entitlement from a user's purchases."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+
+from aplomb.entitlements.models import Purchase
+from aplomb.entitlements.schemas import Entitlement, EntitlementStatus
+
+RENEWAL_GRACE_PERIOD = timedelta(days=3)
+FREE_ENTITLEMENT = Entitlement(
+    status="free", product_id=None, expires_at=None, renews=False, is_trial_available=True
+)
+
+
+def calculate_access_end(expires_at: datetime, renews: bool) -> datetime:
+    return expires_at + RENEWAL_GRACE_PERIOD if renews else expires_at
+
+
+def derive_entitlement(purchases: Sequence[Purchase], now: datetime) -> Entitlement:
+    """The purchase that gives access for longest decides."""
+    if not purchases:
+        return FREE_ENTITLEMENT
+
+    latest = max(purchases, key=lambda purchase: calculate_access_end(purchase.expires_at, purchase.renews))
+    status: EntitlementStatus = "trial" if latest.is_trial else "active"
+    if calculate_access_end(latest.expires_at, latest.renews) <= now:
+        status = "expired"
+    return Entitlement(
+        status=status,
+        product_id=latest.product_id,
+        expires_at=latest.expires_at,
+        renews=latest.renews,
+        is_trial_available=not any(purchase.started_as_trial for purchase in purchases),
+    )

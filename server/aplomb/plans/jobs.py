@@ -1,0 +1,3 @@
+from aplomb.scheduler import Job
+
+JOBS: tuple[Job, ...] = ()
