@@ -1,1 +1,14 @@
-module.exports = { content: [] };
+const path = require('node:path');
+const colors = require('./src/theme/colors.json');
+const fonts = require('./src/theme/fonts.json');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: [path.join(__dirname, 'src/**/*.{ts,tsx}')],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { ...colors, transparent: 'transparent' },
+    fontFamily: fonts,
+  },
+};
