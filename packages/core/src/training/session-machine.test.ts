@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { reduceSession, type SessionAction } from './session-machine';
 import {
   createSessionProgress,
-  getSessionStep,
+  getSessionEndTime, getSessionStep,
   isSessionAbandoned,
   type SessionState,
 } from './session-state';
@@ -247,5 +247,15 @@ describe('isSessionAbandoned', () => {
     ['2027-01-11T12:00:00.000Z', true],
   ])('at 18:00 with the last activity at %s is %s', (lastActivityAt, expected) => {
     expect(isSessionAbandoned(lastActivityAt, START)).toBe(expected);
+  });
+});
+
+describe('getSessionEndTime', () => {
+  it('is now shortly after the last set', () => {
+    expect(getSessionEndTime('2027-01-11T17:55:00.000Z', START)).toBe('2027-01-11T18:00:00.000Z');
+  });
+
+  it('is the time of the last set after more than an hour without one', () => {
+    expect(getSessionEndTime('2027-01-11T16:30:00.000Z', START)).toBe('2027-01-11T16:30:00.000Z');
   });
 });

@@ -14,6 +14,7 @@ import {
 import { convertTarget } from './target-conversion';
 
 const SESSION_IDLE_TIMEOUT_MS = 6 * 60 * 60 * 1000;
+const MAX_COUNTED_IDLE_MS = 60 * 60 * 1000;
 
 const swapSchema = v.object({ exerciseId: v.string(), measure: v.picklist(MEASURES) });
 const restTimerSchema = v.object({ endsAt: v.number(), durationMs: v.number() });
@@ -126,4 +127,10 @@ export function getSessionStep(state: SessionState): SessionStep {
 /** lastActivityAt is the time of the last logged set, or the start time of a session without one. */
 export function isSessionAbandoned(lastActivityAt: string, now: number): boolean {
   return now - Date.parse(lastActivityAt) >= SESSION_IDLE_TIMEOUT_MS;
+}
+
+/** A session that is finished long after its last set ends at that set, so that its duration stays true. */
+export function getSessionEndTime(lastActivityAt: string, now: number): string {
+  const idleMs = now - Date.parse(lastActivityAt);
+  return idleMs < 0 || idleMs > MAX_COUNTED_IDLE_MS ? lastActivityAt : new Date(now).toISOString();
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSelectSchema } from 'drizzle-valibot';
 
@@ -46,6 +47,7 @@ export const setLogs = sqliteTable(
   (table) => [
     index('setLogsBySession').on(table.sessionLogId),
     index('setLogsByExercise').on(table.exerciseId, table.loggedAt),
+    index('setLogsByResult').on(table.exerciseId, sql`reps desc`, sql`seconds desc`, table.loggedAt),
     index('setLogsByTime').on(table.loggedAt),
   ],
 );

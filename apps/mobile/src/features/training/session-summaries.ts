@@ -1,0 +1,46 @@
+import { calculateSessionXp, isFinishedSession, type DaySession, type LocalDate } from '@aplomb/core';
+import { and, asc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+
+import type { Queryable } from '@/db/database';
+import { sessionLogs, setLogs } from '@/db/schema/sessions';
+
+export interface SessionSummary extends DaySession {
+  id: string;
+  date: LocalDate;
+  startedAt: string;
+  nameKey: string;
+  /** 0 until the session is finished. */
+  xp: number;
+}
+
+export const SESSION_TABLES = [sessionLogs, setLogs];
+
+/** The sessions that match where, oldest first. A session that closed without a set is left out. */
+export async function findSessionSummaries(database: Queryable, where?: SQL): Promise<SessionSummary[]> {
+  const rows = await database
+    .select({
+      id: sessionLogs.id,
+      date: sessionLogs.date,
+      startedAt: sessionLogs.startedAt,
+      endedAt: sessionLogs.endedAt,
+      isExtra: sessionLogs.isExtra,
+      nameKey: sql<string>`${sessionLogs.prescription} ->> 'nameKey'`,
+      plannedSetCount: sql<number>`(select total(value ->> 'sets') from json_each(${sessionLogs.prescription}, '$.items'))`,
+      completedSetCount: database.$count(
+        setLogs,
+        and(eq(setLogs.sessionLogId, sessionLogs.id), isNull(setLogs.deletedAt)),
+      ),
+    })
+    .from(sessionLogs)
+    .where(and(isNull(sessionLogs.deletedAt), sql`json_valid(${sessionLogs.prescription})`, where))
+    .orderBy(asc(sessionLogs.startedAt));
+
+  return rows
+    .filter((row) => row.endedAt === null || isFinishedSession(row))
+    .map((row) => ({ ...row, xp: row.endedAt === null ? 0 : calculateSessionXp(row) }));
+}
+
+export async function readSessionInProgress(database: Queryable): Promise<SessionSummary | null> {
+  const sessions = await findSessionSummaries(database, isNull(sessionLogs.endedAt));
+  return sessions.at(-1) ?? null;
+}
