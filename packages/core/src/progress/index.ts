@@ -1,3 +1,4 @@
 export * from './activity';
 export * from './calendar';
 export * from './check-ins';
+export * from './weight-trend';
