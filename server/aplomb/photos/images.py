@@ -3,18 +3,12 @@ from typing import BinaryIO
 
 from PIL import Image, ImageOps
 
+from aplomb.photos.errors import InvalidImageError, PhotoTooLargeError
+
 MAX_PIXEL_COUNT = 50_000_000
 STORED_SIZE_PX = 1600
 JPEG_QUALITY = 88
 ACCEPTED_FORMATS = ["JPEG", "PNG"]
-
-
-class InvalidImageError(Exception):
-    pass
-
-
-class TooManyPixelsError(Exception):
-    pass
 
 
 def normalize_image(file: BinaryIO) -> bytes:
@@ -23,10 +17,10 @@ def normalize_image(file: BinaryIO) -> bytes:
         # Image.open reads only the header, so an oversized image is rejected before it is decoded.
         with Image.open(file, formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
-                raise TooManyPixelsError
+                raise PhotoTooLargeError
             return _encode_jpeg(image)
     except Image.DecompressionBombError as error:
-        raise TooManyPixelsError from error
+        raise PhotoTooLargeError from error
     # Pillow raises SyntaxError and ValueError, besides OSError, on a corrupt file.
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidImageError from error

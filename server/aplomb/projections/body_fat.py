@@ -5,7 +5,8 @@ import math
 from functools import cache
 from pathlib import Path
 
-from aplomb.projections.trainee import Sex, Trainee
+from aplomb.projections.trainee import Trainee
+from aplomb.schemas import Sex
 
 EQUATIONS_PATH = Path(__file__).parents[3] / "packages/catalog/data/body-fat-equations.json"
 

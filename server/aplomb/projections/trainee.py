@@ -1,7 +1,8 @@
 from dataclasses import dataclass
 from typing import Literal
 
-Sex = Literal["f", "m"]
+from aplomb.schemas import Sex
+
 Focus = Literal["mass", "definition", "skills", "mobility"]
 
 
