@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { upsertRows } from './bulk';
 import type { Queryable } from './database';
-import { requeueRejectedRows } from './outbox';
+import { ENTITLEMENT_REJECTION_CODES, requeueRejectedRows } from './outbox';
 import { entitlements, entitlementSchema, type Entitlement } from './schema/entitlement';
 
 /** The last entitlement that the server reported, or null before the first restore. */
@@ -11,11 +11,11 @@ export async function readEntitlement(database: Queryable): Promise<Entitlement 
   return row && v.is(entitlementSchema, row.entitlement) ? row.entitlement : null;
 }
 
-/** A changed entitlement also requeues the rejected rows, since a renewal makes the server accept them. */
+/** A changed entitlement also requeues the rows that the server rejected for lack of one. */
 export function storeEntitlement(database: Queryable, entitlement: Entitlement): Promise<void> {
   return database.transaction(async (transaction) => {
     if (JSON.stringify(await readEntitlement(transaction)) === JSON.stringify(entitlement)) return;
     await upsertRows(transaction, entitlements, [entitlements.id], [{ id: 1, entitlement }]);
-    await requeueRejectedRows(transaction);
+    await requeueRejectedRows(transaction, ENTITLEMENT_REJECTION_CODES);
   });
 }

@@ -1,7 +1,10 @@
-import { count, isNotNull, isNull } from 'drizzle-orm';
+import { count, inArray, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Queryable } from './database';
 import { outbox, type OutboxEntry } from './schema/sync';
+
+/** The rejections that a purchase or a renewal resolves. */
+export const ENTITLEMENT_REJECTION_CODES = ['entitlement_required', 'entitlement_expired'];
 
 export async function countPendingRows(database: Queryable): Promise<number> {
   const [result] = await database
@@ -15,6 +18,12 @@ export function readRejectedEntries(database: Queryable): Promise<OutboxEntry[]>
   return database.select().from(outbox).where(isNotNull(outbox.rejectionCode));
 }
 
-export async function requeueRejectedRows(database: Queryable): Promise<void> {
-  await database.update(outbox).set({ rejectionCode: null }).where(isNotNull(outbox.rejectionCode));
+export async function requeueRejectedRows(
+  database: Queryable,
+  rejectionCodes: readonly string[],
+): Promise<void> {
+  await database
+    .update(outbox)
+    .set({ rejectionCode: null })
+    .where(inArray(outbox.rejectionCode, rejectionCodes));
 }

@@ -9,6 +9,8 @@ interface LiveUpdateOptions {
   syncEngine: Pick<SyncEngine, 'handleEvent' | 'requestSync'>;
 }
 
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+
 const eventSchema = v.pipe(v.string(), v.parseJson(), v.object({ type: v.string() }));
 
 /** Keeps a WebSocket to the server's events open, reconnecting with back-off. Returns the function that closes it. */
@@ -30,7 +32,11 @@ export function connectLiveUpdates({ apiUrl, getToken, syncEngine }: LiveUpdateO
     socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
     socket.onopen = () => socket.send(JSON.stringify({ token: getToken() }));
     socket.onmessage = ({ data }) => handleMessage(data);
-    socket.onclose = () => {
+    // Every error is followed by a close event, which reconnects.
+    socket.onerror = () => undefined;
+    socket.onclose = ({ code }) => {
+      // The refused request then signs the user out.
+      if (code === UNAUTHORIZED_CLOSE_CODE) syncEngine.requestSync();
       failureCount += 1;
       retryTimer = setTimeout(connect, calculateRetryDelayMs(failureCount, Math.random()));
     };

@@ -1,1 +1,2 @@
-export {};
+export * from './reminder-time';
+export * from './schedule';

@@ -12,7 +12,6 @@ export interface Account {
   api: ApiClient;
   syncEngine: SyncEngine;
   getToken(): string;
-  setToken(token: string): void;
 }
 
 function getDatabaseFileName(userId: string): string {
@@ -24,8 +23,7 @@ export async function openAccount(
   apiUrl: string,
   onUnauthorized: (account: Account) => void,
 ): Promise<Account> {
-  let { token } = credentials;
-  const getToken = () => token;
+  const getToken = () => credentials.token;
   const api = createApiClient({ baseUrl: apiUrl, getToken, onUnauthorized: () => onUnauthorized(account) });
   const database = await openDatabase(
     await openSqlDriver(getDatabaseFileName(credentials.user.id)),
@@ -37,9 +35,6 @@ export async function openAccount(
     api,
     syncEngine: await startSyncEngine(database, api),
     getToken,
-    setToken(renewedToken) {
-      token = renewedToken;
-    },
   };
   return account;
 }

@@ -4,7 +4,7 @@ import { parseCredentials, type TokenStore } from '../token-store';
 
 const STORAGE_KEY = 'credentials';
 
-// A workout continues while the screen is locked, when the default accessibility would refuse a renewed token.
+// Readable while the screen is locked, and left out of backups, which could be restored on another phone.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createNativeTokenStore(): TokenStore {
