@@ -11,10 +11,14 @@ from aplomb.auth.jobs import JOBS as AUTH_JOBS
 from aplomb.auth.router import router as auth_router
 from aplomb.context import AppContext, Services
 from aplomb.database import create_engine, create_session_factory
+from aplomb.emails.jobs import JOBS as EMAIL_JOBS
+from aplomb.emails.router import router as emails_router
 from aplomb.entitlements.router import router as entitlements_router
 from aplomb.error_handlers import add_error_handlers
 from aplomb.errors import ServiceUnavailableError, ValidationFailedError, describe_errors
+from aplomb.events.router import router as events_router
 from aplomb.health import router as health_router
+from aplomb.links.router import router as links_router
 from aplomb.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from aplomb.photos.router import router as photos_router
 from aplomb.plans.jobs import JOBS as PLAN_JOBS
@@ -33,12 +37,15 @@ ROUTERS = (
     auth_router,
     accounts_router,
     sync_router,
+    events_router,
     entitlements_router,
     plans_router,
     photos_router,
     projections_router,
+    emails_router,
+    links_router,
 )
-JOBS = (*AUTH_JOBS, *PLAN_JOBS)
+JOBS = (*AUTH_JOBS, *EMAIL_JOBS, *PLAN_JOBS)
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:

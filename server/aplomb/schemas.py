@@ -30,9 +30,10 @@ class ApiModel(BaseModel):
 
 
 def validate_timestamp(value: datetime) -> datetime:
+    """Truncate to the milliseconds of the wire format, so that server and app order timestamps alike."""
     if not MIN_TIMESTAMP <= value <= MAX_TIMESTAMP:
         raise ValueError(f"must be between the years {MIN_TIMESTAMP.year} and {MAX_TIMESTAMP.year}")
-    return value
+    return value.astimezone(UTC).replace(microsecond=value.microsecond // 1000 * 1000)
 
 
 def validate_date(value: date) -> date:

@@ -52,6 +52,7 @@ class Settings(DatabaseSettings):
     apple_private_key_path: FilePath | None = None
     android_package_name: str | None = None
     android_certificate_sha256: str | None = None
+    app_link_prefix: str = "aplomb://"
     run_scheduled_jobs: bool = True
 
     @field_validator("public_url")

@@ -62,6 +62,7 @@ async def running_app(settings):
     )
     app = create_app(settings, services)
     async with app.router.lifespan_context(app):
+        await app.state.event_hub.is_listening.wait()
         yield app
 
 

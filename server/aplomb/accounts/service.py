@@ -15,7 +15,7 @@ async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
     return await session.scalar(select(User).where(User.email == email))
 
 
-async def find_or_create_user(session: AsyncSession, email: str, locale: Locale | str) -> User:
+async def find_or_create_user(session: AsyncSession, email: str, locale: Locale) -> User:
     """`email` must be normalized, as `EmailAddress` does."""
     users = await session.scalars(
         insert(User)
@@ -45,10 +45,13 @@ async def find_preferences_row(session: AsyncSession, user_id: UUID) -> Preferen
     )
 
 
-async def get_preferences(session: AsyncSession, user: User) -> AccountPreferences:
+def resolve_preferences(user: User, row: Preferences | None) -> AccountPreferences:
     """Return the synced preferences, or the defaults before the first sync."""
-    row = await find_preferences_row(session, user.id)
     return AccountPreferences.model_validate(row or {"locale": user.sign_in_locale})
+
+
+async def get_preferences(session: AsyncSession, user: User) -> AccountPreferences:
+    return resolve_preferences(user, await find_preferences_row(session, user.id))
 
 
 async def describe_account(session: AsyncSession, user: User) -> Account:

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aplomb.auth.codes import issue_code
+from aplomb.auth.codes import CODE_LIFETIME, issue_code
 from aplomb.auth.errors import EmailDeliveryFailedError
 from aplomb.context import AppContext
 from aplomb.emails.mailer import MailerError
@@ -32,8 +32,9 @@ async def send_sign_in_link(
     # Release the connection, so that a slow SMTP server cannot exhaust the pool.
     await session.commit()
 
+    message = render_sign_in_email(context.settings, email, locale, code, CODE_LIFETIME)
     try:
-        await context.services.mailer.send(render_sign_in_email(context.settings, email, locale, code))
+        await context.services.mailer.send(message)
     except MailerError as error:
         for limit, subject in limits:
             await refund_rate_limit(session, limit, subject)

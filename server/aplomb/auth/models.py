@@ -1,9 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aplomb.database import Base, UserId
+from aplomb.schemas import Locale
 
 
 class SignInCode(Base):
@@ -13,7 +15,7 @@ class SignInCode(Base):
 
     email: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
-    locale: Mapped[str]
+    locale: Mapped[Locale] = mapped_column(Text)
     failed_attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
 

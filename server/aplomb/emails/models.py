@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Literal
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aplomb.database import Base, UserId, check_choice
@@ -22,10 +22,10 @@ class QueuedEmail(Base):
     )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
-    kind: Mapped[str] = mapped_column(primary_key=True)
+    kind: Mapped[EmailKind] = mapped_column(Text, primary_key=True)
     # Identifies the occasion within its kind: a plan id, a due date or an expiry timestamp.
     key: Mapped[str] = mapped_column(primary_key=True)
-    status: Mapped[str] = mapped_column(default="pending")
+    status: Mapped[EmailStatus] = mapped_column(Text, default="pending")
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime]
     created_at: Mapped[datetime]
