@@ -32,9 +32,13 @@ const requestSnapshotSchema = v.object({
   equipment: v.array(v.picklist(EQUIPMENT)),
 });
 
-const adaptationsSchema = v.array(
-  v.object({ weekIndex: v.number(), exerciseId: v.string(), kind: v.string() }),
-);
+const adaptationSchema = v.object({
+  weekIndex: v.number(),
+  kind: v.picklist(['weekRepeated', 'skipped', 'repeated', 'lowered', 'raised', 'setAdded']),
+  exerciseId: v.nullable(v.string()),
+  nextExerciseId: v.nullable(v.string()),
+});
+export type Adaptation = v.InferOutput<typeof adaptationSchema>;
 
 export const plans = sqliteTable('plans', {
   id: text().primaryKey(),
@@ -46,14 +50,14 @@ export const plans = sqliteTable('plans', {
   weeks: integer().notNull(),
   generatedAt: text().notNull(),
   requestSnapshot: json<v.InferOutput<typeof requestSnapshotSchema>>().notNull(),
-  adaptations: json<v.InferOutput<typeof adaptationsSchema>>().notNull(),
+  adaptations: json<Adaptation[]>().notNull(),
 });
 export const planSchema = v.object({
   ...createSelectSchema(plans).entries,
   startDate: localDateSchema,
   endDate: localDateSchema,
   requestSnapshot: requestSnapshotSchema,
-  adaptations: adaptationsSchema,
+  adaptations: v.array(adaptationSchema),
 });
 export type Plan = typeof plans.$inferSelect;
 

@@ -1,0 +1,103 @@
+"""Turns a session layout and the week's positions into a prescription."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from typing import Literal
+
+from aplomb.plans.generator.catalog import EXERCISES, Equipment, Exercise
+from aplomb.plans.generator.progress import Positions
+from aplomb.plans.generator.slots import SessionLayout, SessionName
+from aplomb.plans.generator.trainee import Trainee
+
+SessionFormat = Literal["sets", "circuit"]
+
+SECONDS_PER_REP = 2.5
+WARM_UP_REST_SEC = 10
+WARM_UP_TARGETS = {
+    "marching-in-place": 60,
+    "arm-circles": 30,
+    "wrist-rock": 10,
+    "leg-swing": 10,
+    "cat-cow": 8,
+    "scapular-pull-up": 5,
+    "incline-ring-row": 8,
+    "band-pull-apart": 10,
+    "dip-support-hold": 10,
+}
+WARM_UP_ID_BY_EQUIPMENT: dict[Equipment, str] = {
+    "bands": "band-pull-apart",
+    "dip": "dip-support-hold",
+    "rings": "incline-ring-row",
+    "bar": "scapular-pull-up",
+}
+
+
+@dataclass(frozen=True)
+class Item:
+    exercise: Exercise
+    sets: int
+    # Reps or seconds, as exercise.measure says; per side for a per-side exercise.
+    target: int
+    rest_sec: int
+
+
+@dataclass(frozen=True)
+class Session:
+    name_key: SessionName
+    format: SessionFormat
+    items: tuple[Item, ...]
+    warm_up_items: tuple[Item, ...]
+
+    @property
+    def estimated_minutes(self) -> int:
+        total_seconds = sum(estimate_item_seconds(item) for item in (*self.warm_up_items, *self.items))
+        return round((total_seconds - self.items[-1].rest_sec) / 60)
+
+
+def estimate_item_seconds(item: Item) -> float:
+    work_seconds = item.target * (SECONDS_PER_REP if item.exercise.measure == "reps" else 1)
+    side_count = 2 if item.exercise.is_per_side else 1
+    return item.sets * (work_seconds * side_count + item.rest_sec)
+
+
+def create_session(layout: SessionLayout, positions: Positions, trainee: Trainee) -> Session:
+    items: list[Item] = []
+    unused_positions = dict(positions)
+    for slot in layout.slots:
+        if progression_id := next((key for key in slot.progression_ids if key in unused_positions), None):
+            position = unused_positions.pop(progression_id)
+            sets = slot.sets + 1 if position.has_added_set else slot.sets
+            items.append(Item(position.exercise, sets, position.target, slot.rest_sec))
+
+    warm_up_items = create_warm_up(items, trainee)
+    if trainee.focus == "definition":
+        return Session(layout.name_key, "circuit", equalize_rounds(items), warm_up_items)
+    return Session(layout.name_key, "sets", tuple(items), warm_up_items)
+
+
+def equalize_rounds(items: Sequence[Item]) -> tuple[Item, ...]:
+    """Use the median set count, so that a circuit adds a round once half of its items have added a set."""
+    round_count = sorted(item.sets for item in items)[len(items) // 2]
+    return tuple(replace(item, sets=round_count) for item in items)
+
+
+def create_warm_up(items: Sequence[Item], trainee: Trainee) -> tuple[Item, ...]:
+    """Prepare the joints that items load, and include one easy set on equipment that items leave unused."""
+    patterns = {item.exercise.pattern for item in items}
+    exercise_ids = ["marching-in-place", "cat-cow"]
+    if "legs" in patterns:
+        exercise_ids.append("leg-swing")
+    if "push" in patterns:
+        exercise_ids.append("wrist-rock")
+    if patterns & {"push", "pull"}:
+        exercise_ids.append("arm-circles")
+        unused_equipment = trainee.equipment.difference(*(item.exercise.equipment for item in items))
+        exercise_ids += [
+            exercise_id
+            for equipment, exercise_id in WARM_UP_ID_BY_EQUIPMENT.items()
+            if equipment in unused_equipment
+        ][:1]
+    return tuple(
+        Item(EXERCISES[exercise_id], 1, WARM_UP_TARGETS[exercise_id], WARM_UP_REST_SEC)
+        for exercise_id in exercise_ids
+    )
