@@ -1,1 +1,3 @@
-export {};
+export * from './foods';
+export * from './recipes';
+export * from './types';
