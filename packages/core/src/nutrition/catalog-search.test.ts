@@ -1,0 +1,69 @@
+import { getFoods, getFoodText } from '@aplomb/catalog';
+import { describe, expect, it } from 'vitest';
+
+import { LOCALES, type Locale } from '../basics';
+import { searchFoods, searchRecipes } from './catalog-search';
+
+function getFirstName(query: string, locale: Locale): string | undefined {
+  const [food] = searchFoods(query, locale);
+  return food && getFoodText(food, locale).name;
+}
+
+describe('searchFoods', () => {
+  it.each([
+    ['pates', 'Pâtes cuites'],
+    ['epinard', 'Épinards'],
+    ['CREME', 'Crème fraîche'],
+    ['œuf', 'Œuf'],
+    ['oeuf', 'Œuf'],
+    ['flocons d’avoine', 'Flocons d’avoine'],
+    ["  flocon d'avoine ", 'Flocons d’avoine'],
+  ])('ignores case, accents, ligatures and punctuation in "%s"', (query, expectedName) => {
+    expect(getFirstName(query, 'fr')).toBe(expectedName);
+  });
+
+  it.each([
+    ['tomatoes', 'en', 'Tomato'],
+    ['strawberry', 'en', 'Strawberries'],
+    ['peaches', 'en', 'Peach'],
+    ['poireaux', 'fr', 'Poireau'],
+  ] as const)('ignores the plural in "%s"', (query, locale, expectedName) => {
+    expect(getFirstName(query, locale)).toBe(expectedName);
+  });
+
+  it.each([
+    ['bannana', 'en', 'Banana'],
+    ['chikcen', 'en', 'Chicken breast, cooked'],
+    ['tomatte', 'fr', 'Tomate'],
+  ] as const)('tolerates the typo in "%s"', (query, locale, expectedName) => {
+    expect(getFirstName(query, locale)).toBe(expectedName);
+  });
+
+  it.each([
+    ['rice', 'en', 'White rice, cooked'],
+    ['milk', 'en', 'Semi-skimmed milk'],
+    ['ban', 'en', 'Banana'],
+    ['zucchini', 'en', 'Courgette'],
+    ['pomme', 'fr', 'Pomme'],
+    ['poulet', 'fr', 'Blanc de poulet cuit'],
+    ['the', 'fr', 'Thé'],
+  ] as const)('ranks the plain food first for "%s"', (query, locale, expectedName) => {
+    expect(getFirstName(query, locale)).toBe(expectedName);
+  });
+
+  it.each(LOCALES)('finds every food first by its own %s name', (locale) => {
+    const names = getFoods().map((food) => getFoodText(food, locale).name);
+
+    expect(names.filter((name) => getFirstName(name, locale) !== name)).toEqual([]);
+  });
+
+  it.each(['', '  ', '(*', 'xyzzyq'])('finds nothing for "%s"', (query) => {
+    expect(searchFoods(query, 'en')).toEqual([]);
+  });
+});
+
+describe('searchRecipes', () => {
+  it('finds a recipe by an ingredient that its name does not mention', () => {
+    expect(searchRecipes('aubergine', 'en').map((recipe) => recipe.id)).toEqual(['turkey-ratatouille']);
+  });
+});
