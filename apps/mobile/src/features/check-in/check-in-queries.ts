@@ -1,0 +1,22 @@
+import { toLocalDate, type LocalDate } from '@aplomb/core';
+import { desc, min, type SQL } from 'drizzle-orm';
+
+import type { Queryable } from '@/db/database';
+import { readRows } from '@/db/reads';
+import { plans } from '@/db/schema/plans';
+import { checkIns, type CheckIn } from '@/db/schema/progress';
+
+export async function readLatestCheckIn(database: Queryable, where?: SQL): Promise<CheckIn | null> {
+  const [checkIn] = await readRows(database, checkIns, { where, orderBy: [desc(checkIns.date)], limit: 1 });
+  return checkIn ?? null;
+}
+
+/** The date of the start weight: the day on which the first plan was made. Null without a plan. */
+export async function readDayOneDate(database: Queryable): Promise<LocalDate | null> {
+  const [first] = await database
+    .select({ startDate: min(plans.startDate), generatedAt: min(plans.generatedAt) })
+    .from(plans);
+  if (!first?.startDate || !first.generatedAt) return null;
+  const generationDate = toLocalDate(new Date(first.generatedAt));
+  return generationDate < first.startDate ? generationDate : first.startDate;
+}
