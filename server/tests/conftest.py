@@ -16,9 +16,11 @@ from aplomb.entitlements.service import grant_entitlement
 from aplomb.photos.storage import DirectoryPhotoStorage
 from aplomb_dev.apple import FakeAppleClient
 from aplomb_dev.databases import create_temporary_database
+from aplomb_dev.processes import run_maildev
 from aplomb_dev.receipts import FakeReceiptVerifier
 from aplomb_dev.settings import DevSettings
 from tests.fakes import RecordingMailer
+from tests.helpers import create_client
 
 
 @dataclass(frozen=True)
@@ -31,11 +33,6 @@ class Trainee:
     client: httpx.AsyncClient
 
 
-def create_client(app, token=None):
-    headers = {"Authorization": f"Bearer {token}"} if token else {}
-    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost", headers=headers)
-
-
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
@@ -43,10 +40,17 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
+def inbox(tmp_path_factory):
+    with run_maildev(tmp_path_factory.mktemp("maildev")) as inbox:
+        yield inbox
+
+
+@pytest.fixture(scope="session")
 def settings(database_url, tmp_path_factory):
     return DevSettings(
         database_url=database_url,
         public_url="https://aplomb.example.com",
+        app_link_prefix="aplomb://",
         photo_directory=tmp_path_factory.mktemp("photos"),
         run_scheduled_jobs=False,
     )

@@ -38,9 +38,7 @@ def render_page(settings: Settings, page: Page, locale: Locale, screen: Screen =
     )
     headers = {
         "Cache-Control": "no-store",
-        "Content-Security-Policy": (
-            f"default-src 'none'; script-src 'nonce-{nonce}'; style-src 'nonce-{nonce}'; frame-ancestors 'none'"
-        ),
+        "Content-Security-Policy": (f"default-src 'nonce-{nonce}'; base-uri 'none'; frame-ancestors 'none'"),
         "Referrer-Policy": "no-referrer",
     }
     return HTMLResponse(html, 404 if page == "not_found" else 200, headers)
