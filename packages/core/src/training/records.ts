@@ -1,8 +1,10 @@
-import { getSetAmount, type Amount, type SetResult } from './prescription';
+import { getSetAmount, type Amount, type LoggedSet } from './prescription';
 
 export interface NewRecord extends Amount {
   exerciseId: string;
   previousValue: number;
+  /** Identifies the set that first reached the value. */
+  loggedAt: string;
 }
 
 /**
@@ -10,16 +12,16 @@ export interface NewRecord extends Amount {
  * The first result for an exercise is a baseline, not a new record.
  */
 export function listNewRecords(
-  sets: readonly (SetResult & { exerciseId: string })[],
+  sets: readonly LoggedSet[],
   previousBestValues: ReadonlyMap<string, number>,
 ): NewRecord[] {
   const records = new Map<string, NewRecord>();
-  for (const { exerciseId, ...result } of sets) {
+  for (const { exerciseId, loggedAt, ...result } of sets) {
     const amount = getSetAmount(result);
     const previousValue = previousBestValues.get(exerciseId);
     if (previousValue === undefined) continue;
     if (amount.value > (records.get(exerciseId)?.value ?? previousValue)) {
-      records.set(exerciseId, { exerciseId, previousValue, ...amount });
+      records.set(exerciseId, { exerciseId, previousValue, loggedAt, ...amount });
     }
   }
   return [...records.values()];

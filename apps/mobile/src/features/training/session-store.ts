@@ -47,7 +47,7 @@ export function getSetCounts({ sets, prescription }: Pick<SessionState, 'sets' |
   return { completedSetCount: sets.length, plannedSetCount: countPlannedSets(prescription) };
 }
 
-function getLastActivityTime({ log, sets }: StoredSession): string {
+export function getLastActivityTime({ log, sets }: StoredSession): string {
   return sets.at(-1)?.loggedAt ?? log.startedAt;
 }
 
@@ -128,12 +128,14 @@ export function deleteSession(database: Queryable, sessionLogId: string): Promis
   });
 }
 
-/** A session without sets leaves no log. Finishing a finished session changes nothing. */
-export function finishSession(database: Queryable, sessionLogId: string): Promise<void> {
+/** Returns whether it saved a finished session: one without sets leaves no log, and a repeated call changes nothing. */
+export function finishSession(database: Queryable, sessionLogId: string): Promise<boolean> {
   return database.transaction(async (transaction) => {
     const session = await readSession(transaction, sessionLogId);
-    if (!session || session.log.endedAt !== null) return;
-    await (session.sets.length > 0 ? closeSession(transaction, session) : deleteSession(transaction, sessionLogId));
+    if (!session || session.log.endedAt !== null) return false;
+    const hasSets = session.sets.length > 0;
+    await (hasSets ? closeSession(transaction, session) : deleteSession(transaction, sessionLogId));
+    return hasSets;
   });
 }
 

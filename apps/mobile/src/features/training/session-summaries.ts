@@ -13,6 +13,8 @@ export interface SessionSummary extends DaySession {
   xp: number;
 }
 
+const MILLISECONDS_PER_MINUTE = 60_000;
+
 export const SESSION_TABLES = [sessionLogs, setLogs];
 
 /** The sessions that match where, oldest first. A session that closed without a set is left out. */
@@ -43,4 +45,10 @@ export async function findSessionSummaries(database: Queryable, where?: SQL): Pr
 export async function readSessionInProgress(database: Queryable): Promise<SessionSummary | null> {
   const sessions = await findSessionSummaries(database, isNull(sessionLogs.endedAt));
   return sessions.at(-1) ?? null;
+}
+
+/** At least 1 for a finished session, and 0 for one in progress. */
+export function getDurationMinutes({ startedAt, endedAt }: Pick<SessionSummary, 'startedAt' | 'endedAt'>): number {
+  if (endedAt === null) return 0;
+  return Math.max(1, Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / MILLISECONDS_PER_MINUTE));
 }
