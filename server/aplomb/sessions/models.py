@@ -30,8 +30,8 @@ class SetLog(SyncedModel):
         Index(None, "user_id", "session_log_id"),
         check_range("item_index", 0, 100),
         check_range("set_index", 0, 100),
-        check_range("reps", 0, 1000),
-        check_range("seconds", 0, 86_400),
+        check_range("reps", 0, 200),
+        check_range("seconds", 0, 600),
     )
 
     session_log_id: Mapped[UUID]

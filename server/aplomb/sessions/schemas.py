@@ -22,7 +22,7 @@ class SetLogRow(SyncedRow):
     item_index: int = Field(ge=0, le=100)
     set_index: int = Field(ge=0, le=100)
     exercise_id: ShortText
-    reps: int | None = Field(default=None, ge=0, le=1000)
-    seconds: int | None = Field(default=None, ge=0, le=86_400)
+    reps: int | None = Field(default=None, ge=0, le=200)
+    seconds: int | None = Field(default=None, ge=0, le=600)
     swapped_from: ShortText | None = None
     logged_at: Timestamp

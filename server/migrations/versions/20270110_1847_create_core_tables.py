@@ -370,8 +370,8 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("item_index BETWEEN 0 AND 100", name=op.f("ck_set_logs_item_index_range")),
-        sa.CheckConstraint("reps BETWEEN 0 AND 1000", name=op.f("ck_set_logs_reps_range")),
-        sa.CheckConstraint("seconds BETWEEN 0 AND 86400", name=op.f("ck_set_logs_seconds_range")),
+        sa.CheckConstraint("reps BETWEEN 0 AND 200", name=op.f("ck_set_logs_reps_range")),
+        sa.CheckConstraint("seconds BETWEEN 0 AND 600", name=op.f("ck_set_logs_seconds_range")),
         sa.CheckConstraint("set_index BETWEEN 0 AND 100", name=op.f("ck_set_logs_set_index_range")),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_set_logs_user_id"), ondelete="CASCADE"

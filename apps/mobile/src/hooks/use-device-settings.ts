@@ -9,6 +9,7 @@ interface DeviceSettings {
   locale: Locale;
   units: UnitSystem;
   isSoundEnabled: boolean;
+  isExactAlarmNoticeDismissed: boolean;
   notifPermission: 'granted' | 'denied' | 'undetermined';
 }
 
@@ -18,6 +19,7 @@ function getDefaultSettings(): DeviceSettings {
     locale: systemLocale.languageCode === 'fr' ? 'fr' : 'en',
     units: systemLocale.measurementSystem === 'us' ? 'lb' : 'kg',
     isSoundEnabled: true,
+    isExactAlarmNoticeDismissed: false,
     notifPermission: 'undetermined',
   };
 }

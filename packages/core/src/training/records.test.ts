@@ -3,7 +3,15 @@ import { describe, expect, it } from 'vitest';
 import { listNewRecords } from './records';
 
 const previousBestValues = new Map([['pull-up', 6]]);
-const createSet = (exerciseId: string, reps: number) => ({ exerciseId, reps, seconds: null, itemIndex: 0, setIndex: 0, swappedFrom: null, loggedAt: '2027-01-11T18:00:00.000Z' });
+const createSet = (exerciseId: string, reps: number) => ({
+  exerciseId,
+  reps,
+  seconds: null,
+  itemIndex: 0,
+  setIndex: 0,
+  swappedFrom: null,
+  loggedAt: '2027-01-11T18:00:00.000Z',
+});
 
 describe('listNewRecords', () => {
   it('reports the best set of an exercise once', () => {

@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { reduceSession, type SessionAction } from './session-machine';
 import {
   createSessionProgress,
-  getSessionEndTime, getSessionStep,
+  getSessionEndTime,
+  getSessionStep,
   isSessionAbandoned,
   type SessionState,
 } from './session-state';

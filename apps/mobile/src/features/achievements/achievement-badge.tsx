@@ -13,7 +13,13 @@ const OUTER_PATH = 'M32 2 58 17v30L32 62 6 47V17Z';
 const INNER_PATH = 'M32 9 52 20.5v23L32 55 12 43.5v-23Z';
 
 /** Solid when unlocked and outlined when locked, so that the state does not rest on colour alone. */
-export function AchievementBadge({ achievement, size }: { achievement: Achievement; size: number }): ReactNode {
+export function AchievementBadge({
+  achievement,
+  size,
+}: {
+  achievement: Achievement;
+  size: number;
+}): ReactNode {
   const isUnlocked = achievement.unlockedOn !== null;
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
@@ -27,10 +33,23 @@ export function AchievementBadge({ achievement, size }: { achievement: Achieveme
             strokeWidth={1.5}
             strokeLinejoin="round"
           />
-          {isUnlocked && <Path d={INNER_PATH} fill={colors.accent} stroke={colors.accent} strokeWidth={3} strokeLinejoin="round" />}
+          {isUnlocked && (
+            <Path
+              d={INNER_PATH}
+              fill={colors.accent}
+              stroke={colors.accent}
+              strokeWidth={3}
+              strokeLinejoin="round"
+            />
+          )}
         </Svg>
       </View>
-      <Icon icon={ACHIEVEMENT_ICONS[achievement.code]} size={size * 0.38} tone={isUnlocked ? 'on-accent' : 'muted'} strokeWidth={2} />
+      <Icon
+        icon={ACHIEVEMENT_ICONS[achievement.code]}
+        size={size * 0.38}
+        tone={isUnlocked ? 'on-accent' : 'muted'}
+        strokeWidth={2}
+      />
     </View>
   );
 }

@@ -32,15 +32,23 @@ export function AchievementGrid({ achievements }: { achievements: readonly Achie
           >
             <View className="-m-1 flex-row flex-wrap">
               {members.map((achievement) => (
-                <View key={achievement.code} className={fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 'w-1/2 p-1' : 'w-[33.3%] p-1'}>
-                  <AchievementTile achievement={achievement} onPress={() => setSelection({ achievement, isOpen: true })} />
+                <View
+                  key={achievement.code}
+                  className={fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 'w-1/2 p-1' : 'w-[33.3%] p-1'}
+                >
+                  <AchievementTile
+                    achievement={achievement}
+                    onPress={() => setSelection({ achievement, isOpen: true })}
+                  />
                 </View>
               ))}
             </View>
           </Section>
         );
       })}
-      {selection && <AchievementSheet {...selection} onClose={() => setSelection({ ...selection, isOpen: false })} />}
+      {selection && (
+        <AchievementSheet {...selection} onClose={() => setSelection({ ...selection, isOpen: false })} />
+      )}
     </View>
   );
 }

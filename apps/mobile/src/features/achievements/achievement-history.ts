@@ -5,7 +5,12 @@ import type { Queryable } from '@/db/database';
 import { foodEntries, nutritionTargets } from '@/db/schema/nutrition';
 import { checkIns } from '@/db/schema/progress';
 import { sessionLogs, setLogs } from '@/db/schema/sessions';
-import { EARLIEST_DATE, readTrainingDays, TRAINING_TABLES, type StoredTrainingDay } from '@/features/training/training-days';
+import {
+  EARLIEST_DATE,
+  readTrainingDays,
+  TRAINING_TABLES,
+  type StoredTrainingDay,
+} from '@/features/training/training-days';
 
 export const ACHIEVEMENT_TABLES = [...TRAINING_TABLES, checkIns, foodEntries, nutritionTargets];
 
@@ -42,7 +47,9 @@ function readFoodDays(database: Queryable): Promise<AchievementHistory['foodDays
   return database
     .select({
       date: foodEntries.date,
-      isProteinTargetMet: sql`coalesce(round(total(${foodEntries.proteinG})) >= ${proteinTarget}, 0)`.mapWith(Boolean),
+      isProteinTargetMet: sql`coalesce(round(total(${foodEntries.proteinG})) >= ${proteinTarget}, 0)`.mapWith(
+        Boolean,
+      ),
     })
     .from(foodEntries)
     .where(isNull(foodEntries.deletedAt))
@@ -55,7 +62,11 @@ export async function readAchievementHistory(database: Queryable, today: LocalDa
     readTrainingDays(database, EARLIEST_DATE, today),
     readVolumes(database),
     readFoodDays(database),
-    database.select({ date: checkIns.date }).from(checkIns).where(isNull(checkIns.deletedAt)).orderBy(asc(checkIns.date)),
+    database
+      .select({ date: checkIns.date })
+      .from(checkIns)
+      .where(isNull(checkIns.deletedAt))
+      .orderBy(asc(checkIns.date)),
   ]);
   return { days, volumes, foodDays, checkInDates: checkInRows.map(({ date }) => date) };
 }
@@ -63,7 +74,10 @@ export async function readAchievementHistory(database: Queryable, today: LocalDa
 export function omitSession(history: StoredHistory, sessionLogId: string): StoredHistory {
   return {
     ...history,
-    days: history.days.map((day) => ({ ...day, sessions: day.sessions.filter(({ id }) => id !== sessionLogId) })),
+    days: history.days.map((day) => ({
+      ...day,
+      sessions: day.sessions.filter(({ id }) => id !== sessionLogId),
+    })),
     volumes: history.volumes.filter((volume) => volume.sessionLogId !== sessionLogId),
   };
 }

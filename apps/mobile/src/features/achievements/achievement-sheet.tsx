@@ -27,7 +27,9 @@ export function AchievementSheet({ achievement, ...sheetProps }: AchievementShee
       <View className="items-center gap-4 pb-2">
         <AchievementBadge achievement={achievement} size={120} />
         <Text className="text-center">{t(`badges.${code}.description`)}</Text>
-        {!unlockedOn && <ProgressBar label={name} fraction={progress / goal} className="h-1.5 self-stretch" />}
+        {!unlockedOn && (
+          <ProgressBar label={name} fraction={progress / goal} className="h-1.5 self-stretch" />
+        )}
         <Text variant="data" tone={unlockedOn ? 'accent' : 'muted'}>
           {status}
         </Text>

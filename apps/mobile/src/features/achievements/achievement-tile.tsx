@@ -12,7 +12,13 @@ import { useFormat } from '@/i18n/use-format';
 import { AchievementBadge } from './achievement-badge';
 import { useAchievementStatus } from './use-achievement-status';
 
-export function AchievementTile({ achievement, onPress }: { achievement: Achievement; onPress: () => void }): ReactNode {
+export function AchievementTile({
+  achievement,
+  onPress,
+}: {
+  achievement: Achievement;
+  onPress: () => void;
+}): ReactNode {
   const { t } = useTranslation('achievements');
   const { formatDate } = useFormat();
   const { code, unlockedOn, progress, goal } = achievement;
@@ -23,11 +29,18 @@ export function AchievementTile({ achievement, onPress }: { achievement: Achieve
     <Touchable
       label={`${name}, ${status}`}
       onPress={onPress}
-      className={mergeClasses('grow items-center gap-2 rounded-xl border border-rule bg-card px-2 py-3', unlockedOn && 'border-accent/40')}
+      className={mergeClasses(
+        'grow items-center gap-2 rounded-xl border border-rule bg-card px-2 py-3',
+        unlockedOn && 'border-accent/40',
+      )}
     >
       <AchievementBadge achievement={achievement} size={60} />
       <View className="grow justify-center">
-        <Text variant="rowTitle" tone={unlockedOn ? 'foreground' : 'muted'} className="text-center text-[13px] leading-[17px]">
+        <Text
+          variant="rowTitle"
+          tone={unlockedOn ? 'foreground' : 'muted'}
+          className="text-center text-[13px] leading-[17px]"
+        >
           {name}
         </Text>
       </View>

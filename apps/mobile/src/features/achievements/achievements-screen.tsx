@@ -70,7 +70,14 @@ export function AchievementsScreen(): ReactNode {
         <Header
           title={t('title')}
           overline={overline}
-          right={<IconButton icon={History} variant="outline" label={t('history:title')} onPress={() => router.push('/history')} />}
+          right={
+            <IconButton
+              icon={History}
+              variant="outline"
+              label={t('history:title')}
+              onPress={() => router.push('/history')}
+            />
+          }
         />
       }
     >

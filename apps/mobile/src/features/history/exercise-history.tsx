@@ -44,7 +44,11 @@ export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactNo
         {(results) => (
           <View>
             {results.length === 0 && !record && (
-              <EmptyState icon={Trophy} title={t('exercise.empty.title')} message={t('exercise.empty.message')} />
+              <EmptyState
+                icon={Trophy}
+                title={t('exercise.empty.title')}
+                message={t('exercise.empty.message')}
+              />
             )}
             {results.map(({ sessionLogId, date, amounts }) => (
               <ListRow

@@ -47,7 +47,11 @@ export function HistoryScreen(): ReactNode {
   const overline = query.data ? t('sessionCount', { count: query.data.length }) : ' ';
 
   return (
-    <Screen layout="fixed" header={<Header title={t('title')} overline={overline} />} contentClassName="px-5 pt-2">
+    <Screen
+      layout="fixed"
+      header={<Header title={t('title')} overline={overline} />}
+      contentClassName="px-5 pt-2"
+    >
       <QueryState query={query} skeletonHeights={[64, 64, 64, 64, 64]}>
         {(sessions) =>
           sessions.length > 0 ? (

@@ -33,7 +33,10 @@ export function LoggedItem({ item, sets, onSelectSet }: LoggedItemProps): ReactN
     return (
       <View key={exerciseId} className="gap-2.5 border-b border-rule py-3">
         <View className="flex-row items-center gap-3">
-          <ExercisePoster exerciseId={exerciseId} className={mergeClasses('w-[72px]', sets.length === 0 && 'opacity-50')} />
+          <ExercisePoster
+            exerciseId={exerciseId}
+            className={mergeClasses('w-[72px]', sets.length === 0 && 'opacity-50')}
+          />
           <View accessible className="flex-1 gap-0.5">
             <Text variant="rowTitle">{name}</Text>
             <Text variant="secondary">{sets.length > 0 ? hint : t('detail.notDone')}</Text>

@@ -47,7 +47,9 @@ function SessionDetail({ session }: { session: StoredSession }): ReactNode {
     });
     if (!isConfirmed) return;
     // The callbacks of mutate would not run, since the deletion unmounts this component.
-    await deletion.mutateAsync(log.id).then(goBack, () => showToast({ message: t('common:saveFailed'), isError: true }));
+    await deletion
+      .mutateAsync(log.id)
+      .then(goBack, () => showToast({ message: t('common:saveFailed'), isError: true }));
   }
 
   return (
@@ -57,11 +59,19 @@ function SessionDetail({ session }: { session: StoredSession }): ReactNode {
         <View className="flex-row flex-wrap items-center gap-2">
           <Tag label={t(`status.${outcome}`)} tone={outcome === 'done' ? 'accent' : 'warning'} />
           {log.isExtra && <Tag label={t('status.extra')} />}
-          <Text variant="data" tone="muted" className="ml-auto">{`${formatTime(log.startedAt)} – ${formatTime(log.endedAt)}`}</Text>
+          <Text
+            variant="data"
+            tone="muted"
+            className="ml-auto"
+          >{`${formatTime(log.startedAt)} – ${formatTime(log.endedAt)}`}</Text>
         </View>
         <SessionStats session={session} />
       </View>
-      <Section title={t('detail.sets')} className="gap-0" right={isEntitled && <Text variant="hint">{t('detail.tapToCorrect')}</Text>}>
+      <Section
+        title={t('detail.sets')}
+        className="gap-0"
+        right={isEntitled && <Text variant="hint">{t('detail.tapToCorrect')}</Text>}
+      >
         {log.prescription.items.map((item, itemIndex) => (
           <LoggedItem
             key={itemIndex}
@@ -73,7 +83,9 @@ function SessionDetail({ session }: { session: StoredSession }): ReactNode {
       </Section>
       <NewRecordsSection session={session} />
       {isEntitled && <Button label={t('deleteSession.open')} variant="link" onPress={confirmDeletion} />}
-      {selection && <SetCorrectionSheet {...selection} onClose={() => setSelection({ ...selection, isOpen: false })} />}
+      {selection && (
+        <SetCorrectionSheet {...selection} onClose={() => setSelection({ ...selection, isOpen: false })} />
+      )}
     </>
   );
 }

@@ -25,7 +25,9 @@ function SetCorrectionForm({ set, onClose }: SetCorrectionProps): ReactNode {
   const { measure, value: savedValue } = getSetAmount(set);
   const [text, setText] = useState(String(savedValue));
   const value = parseAmountValue(text, measure);
-  const correction = useLocalMutation((database, amount: Amount) => updateRow(database, setLogs, set.id, toSetResult(amount)));
+  const correction = useLocalMutation((database, amount: Amount) =>
+    updateRow(database, setLogs, set.id, toSetResult(amount)),
+  );
   const deletion = useLocalMutation((database) => deleteSet(database, set));
 
   function saveCorrection(): void {
@@ -44,21 +46,40 @@ function SetCorrectionForm({ set, onClose }: SetCorrectionProps): ReactNode {
 
   return (
     <>
-      <AmountStepper measure={measure} isPerSide={getExercise(set.exerciseId).isPerSide} text={text} onChangeText={setText} />
+      <AmountStepper
+        measure={measure}
+        isPerSide={getExercise(set.exerciseId).isPerSide}
+        text={text}
+        onChangeText={setText}
+      />
       {(correction.isError || deletion.isError) && <Notice tone="danger" message={t('common:saveFailed')} />}
       <View className="gap-1">
-        <Button label={t('common:actions.save')} isDisabled={value === null} isBusy={correction.isPending} onPress={saveCorrection} />
+        <Button
+          label={t('common:actions.save')}
+          isDisabled={value === null}
+          isBusy={correction.isPending}
+          onPress={saveCorrection}
+        />
         <Button label={t('deleteSet.open')} variant="link" onPress={confirmDeletion} />
       </View>
     </>
   );
 }
 
-export function SetCorrectionSheet({ set, isOpen, onClose }: SetCorrectionProps & { isOpen: boolean }): ReactNode {
+export function SetCorrectionSheet({
+  set,
+  isOpen,
+  onClose,
+}: SetCorrectionProps & { isOpen: boolean }): ReactNode {
   const { t } = useTranslation('history');
   const { name } = useExerciseText()(set.exerciseId);
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} overline={name} title={t('correction.title', { number: set.setIndex + 1 })}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      overline={name}
+      title={t('correction.title', { number: set.setIndex + 1 })}
+    >
       <SetCorrectionForm key={set.id} set={set} onClose={onClose} />
     </Sheet>
   );

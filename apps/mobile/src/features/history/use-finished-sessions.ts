@@ -9,6 +9,7 @@ export function useFinishedSessions() {
   return useLocalQuery({
     key: ['finishedSessions'],
     tables: SESSION_TABLES,
-    read: async (database) => (await findSessionSummaries(database, isNotNull(sessionLogs.endedAt))).reverse(),
+    read: async (database) =>
+      (await findSessionSummaries(database, isNotNull(sessionLogs.endedAt))).reverse(),
   });
 }

@@ -37,7 +37,11 @@ function Piece({ index }: { index: number }): ReactNode {
     ],
   }));
   const backgroundColor = PIECE_COLORS[index % PIECE_COLORS.length];
-  return <Animated.View style={[{ position: 'absolute', width: 7, height: 12, borderRadius: 2, backgroundColor }, style]} />;
+  return (
+    <Animated.View
+      style={[{ position: 'absolute', width: 7, height: 12, borderRadius: 2, backgroundColor }, style]}
+    />
+  );
 }
 
 export function Confetti(): ReactNode {

@@ -98,5 +98,12 @@ interface PausedCountdownProps extends Pick<CountdownProps, 'durationMs' | 'capt
 export function PausedCountdown({ remainingMs, durationMs, ...props }: PausedCountdownProps): ReactNode {
   const { formatClock } = useFormat();
   const fraction = useSharedValue(remainingMs / durationMs);
-  return <TimerFace fraction={fraction} digits={formatClock(Math.ceil(remainingMs / 1000))} tone="muted" {...props} />;
+  return (
+    <TimerFace
+      fraction={fraction}
+      digits={formatClock(Math.ceil(remainingMs / 1000))}
+      tone="muted"
+      {...props}
+    />
+  );
 }

@@ -18,7 +18,8 @@ export function ExactAlarmNotice(): ReactNode {
   const isDismissed = useDeviceSettings((settings) => settings.isExactAlarmNoticeDismissed);
   const { data: isPermissionMissing, refetch } = useQuery({
     queryKey: ['exactAlarmPermission'],
-    queryFn: async () => (await notifier.getPermission()) === 'granted' && !(await notifier.canScheduleExactAlarms()),
+    queryFn: async () =>
+      (await notifier.getPermission()) === 'granted' && !(await notifier.canScheduleExactAlarms()),
     networkMode: 'always',
     staleTime: 0,
   });
@@ -35,7 +36,12 @@ export function ExactAlarmNotice(): ReactNode {
       <Text variant="hint" tone="foreground" className="flex-1 pr-2">
         {t('exactAlarm.message')}
       </Text>
-      <Button label={t('exactAlarm.allow')} variant="outline" size="small" onPress={() => notifier.requestExactAlarms()} />
+      <Button
+        label={t('exactAlarm.allow')}
+        variant="outline"
+        size="small"
+        onPress={() => notifier.requestExactAlarms()}
+      />
       <IconButton
         icon={X}
         tone="muted"

@@ -77,15 +77,33 @@ export function HoldControls(props: HoldProps): ReactNode {
             size={size}
           />
         ) : (
-          <RunningHold key={clock.leadInEndsAt} {...props} leadInEndsAt={clock.leadInEndsAt} endsAt={clock.endsAt} size={size} />
+          <RunningHold
+            key={clock.leadInEndsAt}
+            {...props}
+            leadInEndsAt={clock.leadInEndsAt}
+            endsAt={clock.endsAt}
+            size={size}
+          />
         )}
       </View>
       <View className="flex-row gap-2">
-        <SquareButton icon={RotateCcw} label={t('hold.reset')} onPress={() => dispatch({ type: 'resetHold' })} />
+        <SquareButton
+          icon={RotateCcw}
+          label={t('hold.reset')}
+          onPress={() => dispatch({ type: 'resetHold' })}
+        />
         {clock.status === 'paused' ? (
-          <SquareButton icon={Play} label={t('hold.resume')} onPress={() => dispatch({ type: 'resumeHold' })} />
+          <SquareButton
+            icon={Play}
+            label={t('hold.resume')}
+            onPress={() => dispatch({ type: 'resumeHold' })}
+          />
         ) : (
-          <SquareButton icon={Pause} label={t('hold.pause')} onPress={() => dispatch({ type: 'pauseHold' })} />
+          <SquareButton
+            icon={Pause}
+            label={t('hold.pause')}
+            onPress={() => dispatch({ type: 'pauseHold' })}
+          />
         )}
         <Button
           label={isLastSide ? t('hold.stop') : t('hold.nextSide')}

@@ -21,7 +21,12 @@ interface PlayerHeaderProps extends SetCounts {
   onFinish: () => void;
 }
 
-export function PlayerHeader({ completedSetCount, plannedSetCount, onOpenOverview, onFinish }: PlayerHeaderProps): ReactNode {
+export function PlayerHeader({
+  completedSetCount,
+  plannedSetCount,
+  onOpenOverview,
+  onFinish,
+}: PlayerHeaderProps): ReactNode {
   const { t } = useTranslation('session');
   const isSoundEnabled = useDeviceSettings((settings) => settings.isSoundEnabled);
   const setCountText = t('header.sets', { count: completedSetCount, total: plannedSetCount });
@@ -49,13 +54,25 @@ export function PlayerHeader({ completedSetCount, plannedSetCount, onOpenOvervie
           onPress={() => updateDeviceSettings({ isSoundEnabled: !isSoundEnabled })}
           className="size-11 items-center justify-center"
         >
-          <Icon icon={isSoundEnabled ? Volume2 : VolumeX} size={22} tone={isSoundEnabled ? 'foreground' : 'muted'} />
+          <Icon
+            icon={isSoundEnabled ? Volume2 : VolumeX}
+            size={22}
+            tone={isSoundEnabled ? 'foreground' : 'muted'}
+          />
         </Touchable>
-        <Touchable label={t('header.finish')} onPress={onFinish} className="size-11 items-center justify-center">
+        <Touchable
+          label={t('header.finish')}
+          onPress={onFinish}
+          className="size-11 items-center justify-center"
+        >
           <Icon icon={Flag} size={21} />
         </Touchable>
       </View>
-      <ProgressBar label={t('header.progress')} fraction={completedSetCount / plannedSetCount} className="h-[3px] rounded-none" />
+      <ProgressBar
+        label={t('header.progress')}
+        fraction={completedSetCount / plannedSetCount}
+        className="h-[3px] rounded-none"
+      />
     </View>
   );
 }

@@ -44,7 +44,12 @@ export function RestStep({ session, rest, set, onSwap, dispatch, playCue }: Rest
         className="px-4"
         onPress={() => dispatch({ type: 'extendRest' })}
       />
-      <Button label={t('rest.skip')} variant="tinted" className="flex-1 px-2" onPress={() => dispatch({ type: 'skipRest' })} />
+      <Button
+        label={t('rest.skip')}
+        variant="tinted"
+        className="flex-1 px-2"
+        onPress={() => dispatch({ type: 'skipRest' })}
+      />
     </View>
   );
 
@@ -68,7 +73,10 @@ export function RestStep({ session, rest, set, onSwap, dispatch, playCue }: Rest
         <View accessible className="flex-1 gap-0.5">
           <Text variant="overline">{t('rest.next')}</Text>
           <Text variant="heading">{name}</Text>
-          <Text variant="data" tone="accent">{`${positionLabel} · ${formatAmount(set.target, set.exerciseId)}`}</Text>
+          <Text
+            variant="data"
+            tone="accent"
+          >{`${positionLabel} · ${formatAmount(set.target, set.exerciseId)}`}</Text>
         </View>
         <IconButton icon={ArrowLeftRight} tone="muted" label={t('swap.open')} onPress={onSwap} />
       </Card>

@@ -1,4 +1,10 @@
-import { getSessionStep, getSetAmount, listSessionItems, type SessionItem, type SessionState } from '@aplomb/core';
+import {
+  getSessionStep,
+  getSetAmount,
+  listSessionItems,
+  type SessionItem,
+  type SessionState,
+} from '@aplomb/core';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -22,14 +28,21 @@ interface ItemActions {
   onSkip: (itemIndex: number) => void;
 }
 
-function ItemRow({ item, isCurrent, onJump, onSkip }: ItemActions & { item: SessionItem; isCurrent: boolean }): ReactNode {
+function ItemRow({
+  item,
+  isCurrent,
+  onJump,
+  onSkip,
+}: ItemActions & { item: SessionItem; isCurrent: boolean }): ReactNode {
   const { t } = useTranslation('session');
   const formatAmount = useFormatAmount();
   const formatSets = useFormatSets();
   const { name } = useExerciseText()(item.exerciseId);
   const { itemIndex, setCount, loggedSets, isSkipped } = item;
   const isDone = item.nextSetIndex === null;
-  const openDetail = isSkipped ? t('overview.skipped') : `${setCount} × ${formatAmount(item.target, item.exerciseId)}`;
+  const openDetail = isSkipped
+    ? t('overview.skipped')
+    : `${setCount} × ${formatAmount(item.target, item.exerciseId)}`;
   const detail = isDone ? formatSets(loggedSets.map(getSetAmount)) : openDetail;
 
   const content = (
@@ -84,7 +97,12 @@ export function SessionItemList({ session, ...actions }: ItemActions & { session
   return (
     <View>
       {listSessionItems(session).map((item) => (
-        <ItemRow key={item.itemIndex} item={item} isCurrent={item.itemIndex === currentItemIndex} {...actions} />
+        <ItemRow
+          key={item.itemIndex}
+          item={item}
+          isCurrent={item.itemIndex === currentItemIndex}
+          {...actions}
+        />
       ))}
     </View>
   );

@@ -65,13 +65,27 @@ export function SessionPlayer({ session, playCue }: { session: StoredSession; pl
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Screen
         layout="fixed"
-        header={<PlayerHeader {...getSetCounts(session)} onOpenOverview={() => setOpenSheet('overview')} onFinish={confirmFinish} />}
+        header={
+          <PlayerHeader
+            {...getSetCounts(session)}
+            onOpenOverview={() => setOpenSheet('overview')}
+            onFinish={confirmFinish}
+          />
+        }
       >
         <TapGuard stepKey={`${stepKey}:${session.progress.hold?.sideResults.length}`}>
-          {step.kind === 'warmUp' && <WarmUpStep key={stepKey} {...stepProps} warmUpIndex={step.warmUpIndex} item={step.item} />}
-          {step.kind === 'set' && <SetStep key={stepKey} {...stepProps} set={step.set} onSwap={() => openSwapSheet(step.set)} />}
-          {step.kind === 'rest' && <RestStep {...stepProps} rest={step.rest} set={step.set} onSwap={() => openSwapSheet(step.set)} />}
-          {step.kind === 'complete' && <CompleteStep session={session} dispatch={dispatch} onFinish={finish} />}
+          {step.kind === 'warmUp' && (
+            <WarmUpStep key={stepKey} {...stepProps} warmUpIndex={step.warmUpIndex} item={step.item} />
+          )}
+          {step.kind === 'set' && (
+            <SetStep key={stepKey} {...stepProps} set={step.set} onSwap={() => openSwapSheet(step.set)} />
+          )}
+          {step.kind === 'rest' && (
+            <RestStep {...stepProps} rest={step.rest} set={step.set} onSwap={() => openSwapSheet(step.set)} />
+          )}
+          {step.kind === 'complete' && (
+            <CompleteStep session={session} dispatch={dispatch} onFinish={finish} />
+          )}
         </TapGuard>
       </Screen>
 

@@ -23,7 +23,11 @@ function PendingScreen({ query }: { query: { isError: boolean; refetch: () => un
   const { t } = useTranslation('session');
   return (
     <Screen header={<Header title={t('title')} />}>
-      {query.isError ? <ErrorState onRetry={() => query.refetch()} /> : <Skeleton heights={[240, 64, 80, 56]} />}
+      {query.isError ? (
+        <ErrorState onRetry={() => query.refetch()} />
+      ) : (
+        <Skeleton heights={[240, 64, 80, 56]} />
+      )}
     </Screen>
   );
 }
@@ -39,7 +43,11 @@ function SessionView({ sessionLogId }: { sessionLogId: string }): ReactNode {
   if (isFinished && session.sets.length === 0) return <LeaveScreen />;
   return (
     <TapGuard stepKey={isFinished ? 'summary' : 'player'}>
-      {isFinished ? <SessionSummaryView session={session} /> : <SessionPlayer session={session} playCue={playCue} />}
+      {isFinished ? (
+        <SessionSummaryView session={session} />
+      ) : (
+        <SessionPlayer session={session} playCue={playCue} />
+      )}
     </TapGuard>
   );
 }

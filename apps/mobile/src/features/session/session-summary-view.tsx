@@ -50,7 +50,12 @@ export function SessionSummaryView({ session }: { session: StoredSession }): Rea
                 isDone ? 'bg-accent' : 'border border-warning/40 bg-warning/10',
               )}
             >
-              <Icon icon={isDone ? Check : Flag} size={isDone ? 46 : 36} tone={isDone ? 'on-accent' : 'warning'} strokeWidth={2.5} />
+              <Icon
+                icon={isDone ? Check : Flag}
+                size={isDone ? 46 : 36}
+                tone={isDone ? 'on-accent' : 'warning'}
+                strokeWidth={2.5}
+              />
             </View>
           </Animated.View>
           <Text variant="overline" className="text-center">
@@ -80,7 +85,11 @@ export function SessionSummaryView({ session }: { session: StoredSession }): Rea
         <NewAchievementsSection sessionLogId={log.id} />
         <View>
           <NextSessionSection />
-          <ListRow icon={Pencil} title={t('summary.review')} onPress={() => router.push(`/history/${log.id}`)} />
+          <ListRow
+            icon={Pencil}
+            title={t('summary.review')}
+            onPress={() => router.push(`/history/${log.id}`)}
+          />
         </View>
       </Screen>
       {isDone && <Confetti />}

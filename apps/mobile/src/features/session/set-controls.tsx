@@ -51,7 +51,11 @@ export function SetControls({ set, unloggedValue, canUndo, dispatch }: SetContro
       <View className="flex-row gap-2">
         {canUndo && <UndoButton onPress={() => dispatch({ type: 'undoSet' })} />}
         {isTimed && !needsTiming && (
-          <SquareButton icon={RotateCcw} label={t('hold.reset')} onPress={() => dispatch({ type: 'resetHold' })} />
+          <SquareButton
+            icon={RotateCcw}
+            label={t('hold.reset')}
+            onPress={() => dispatch({ type: 'resetHold' })}
+          />
         )}
         <Button
           label={t('set.log')}
@@ -63,7 +67,13 @@ export function SetControls({ set, unloggedValue, canUndo, dispatch }: SetContro
           onPress={logSet}
         />
         {needsTiming && (
-          <Button label={t('hold.start')} icon={Play} isDisabled={!value} className="shrink grow-[2] px-3" onPress={startHold} />
+          <Button
+            label={t('hold.start')}
+            icon={Play}
+            isDisabled={!value}
+            className="shrink grow-[2] px-3"
+            onPress={startHold}
+          />
         )}
       </View>
     </>

@@ -52,7 +52,15 @@ export function SetStep({ session, set, onSwap, dispatch, playCue }: SetStepProp
         stepCount={set.setCount}
         isHolding={hold !== null}
         action={
-          !hold && <Button label={t('swap.open')} icon={ArrowLeftRight} variant="outline" size="small" onPress={onSwap} />
+          !hold && (
+            <Button
+              label={t('swap.open')}
+              icon={ArrowLeftRight}
+              variant="outline"
+              size="small"
+              onPress={onSwap}
+            />
+          )
         }
       >
         <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-0.5">

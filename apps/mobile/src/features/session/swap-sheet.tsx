@@ -1,5 +1,11 @@
 import { getExercise, type Equipment } from '@aplomb/catalog';
-import { convertTarget, getItemTarget, listSwapOptions, type PrescriptionItem, type Swap } from '@aplomb/core';
+import {
+  convertTarget,
+  getItemTarget,
+  listSwapOptions,
+  type PrescriptionItem,
+  type Swap,
+} from '@aplomb/core';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +38,9 @@ function SwapOptions({ exerciseId, item, onSelect }: SwapOptionsProps): ReactNod
   const options = listSwapOptions(getExercise(exerciseId), equipment);
 
   if (options.length === 0) {
-    return <EmptyState icon={ArrowLeftRight} title={t('swap.empty.title')} message={t('swap.empty.message')} />;
+    return (
+      <EmptyState icon={ArrowLeftRight} title={t('swap.empty.title')} message={t('swap.empty.message')} />
+    );
   }
   return (
     <View>
@@ -66,7 +74,11 @@ function SwapOptions({ exerciseId, item, onSelect }: SwapOptionsProps): ReactNod
   );
 }
 
-export function SwapSheet({ isOpen, onClose, ...props }: SwapOptionsProps & { isOpen: boolean; onClose: () => void }): ReactNode {
+export function SwapSheet({
+  isOpen,
+  onClose,
+  ...props
+}: SwapOptionsProps & { isOpen: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation('session');
   const { name } = useExerciseText()(props.exerciseId);
   return (

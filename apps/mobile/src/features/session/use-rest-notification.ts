@@ -39,7 +39,14 @@ export function useRestNotification(session: SessionState | null): void {
     const timestamp = endsAt + NOTIFICATION_DELAY_MS;
     // The rest timer works without its notification, so a failure is not shown.
     enqueueTask(() =>
-      notifier.schedule({ id: REST_NOTIFICATION_ID, channel: 'restTimer', title, body, timestamp, url: '/session' }),
+      notifier.schedule({
+        id: REST_NOTIFICATION_ID,
+        channel: 'restTimer',
+        title,
+        body,
+        timestamp,
+        url: '/session',
+      }),
     ).catch(() => undefined);
     return () => void enqueueTask(() => notifier.cancel(REST_NOTIFICATION_ID)).catch(() => undefined);
   }, [notifier, endsAt, title, body]);

@@ -13,7 +13,9 @@ import { useRestNotification } from './use-rest-notification';
 export function useSessionMaintenance(): void {
   const sessionLogId = useSessionInProgress().data?.id ?? null;
   const session = useStoredSession(sessionLogId).data ?? null;
-  const isAbandoned = useClock((now) => session !== null && isSessionAbandoned(getLastActivityTime(session), now));
+  const isAbandoned = useClock(
+    (now) => session !== null && isSessionAbandoned(getLastActivityTime(session), now),
+  );
   const { mutate: closeSessions } = useLocalMutation(closeAbandonedSessions);
 
   useRestNotification(session);

@@ -27,7 +27,10 @@ export function XpCard({ setCounts, totalXp }: { setCounts: SetCounts; totalXp: 
   return (
     <Card variant={isLevelUp ? 'featured' : 'plain'} className="gap-4 pt-2">
       <View>
-        <ValueRow label={t('summary.setXp', { count: setCounts.completedSetCount })} value={t('summary.xp', { xp: setXp })} />
+        <ValueRow
+          label={t('summary.setXp', { count: setCounts.completedSetCount })}
+          value={t('summary.xp', { xp: setXp })}
+        />
         <ValueRow
           label={bonusXp > 0 ? t('summary.bonusXp') : t('summary.noBonusXp')}
           value={t('summary.xp', { xp: bonusXp })}

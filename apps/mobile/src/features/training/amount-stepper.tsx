@@ -36,7 +36,13 @@ interface AmountStepperProps {
 }
 
 /** The reps or seconds of a set, changed with the buttons or typed. */
-export function AmountStepper({ measure, isPerSide, text, step, onChangeText }: AmountStepperProps): ReactNode {
+export function AmountStepper({
+  measure,
+  isPerSide,
+  text,
+  step,
+  onChangeText,
+}: AmountStepperProps): ReactNode {
   const { t } = useTranslation(['session', 'common']);
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const label = t(`measure.${measure}`);
@@ -71,7 +77,9 @@ export function AmountStepper({ measure, isPerSide, text, step, onChangeText }: 
           </Text>
         </View>
       </Stepper>
-      <FieldError message={value === null ? t('common:validation.integer', { label, ...range }) : undefined} />
+      <FieldError
+        message={value === null ? t('common:validation.integer', { label, ...range }) : undefined}
+      />
     </View>
   );
 }

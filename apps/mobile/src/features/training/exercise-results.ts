@@ -21,7 +21,12 @@ export async function readExerciseResults(
   sessionCount: number,
 ): Promise<ExerciseResult[]> {
   const rows = await database
-    .select({ sessionLogId: sessionLogs.id, date: sessionLogs.date, reps: setLogs.reps, seconds: setLogs.seconds })
+    .select({
+      sessionLogId: sessionLogs.id,
+      date: sessionLogs.date,
+      reps: setLogs.reps,
+      seconds: setLogs.seconds,
+    })
     .from(setLogs)
     .innerJoin(sessionLogs, eq(sessionLogs.id, setLogs.sessionLogId))
     .where(and(eq(setLogs.exerciseId, exerciseId), isNull(setLogs.deletedAt), isNotNull(sessionLogs.endedAt)))

@@ -40,10 +40,17 @@ export async function readPersonalRecords(
     .limit(1);
 
   const rows = await database
-    .select({ exerciseId: setLogs.exerciseId, reps: setLogs.reps, seconds: setLogs.seconds, date: sessionLogs.date })
+    .select({
+      exerciseId: setLogs.exerciseId,
+      reps: setLogs.reps,
+      seconds: setLogs.seconds,
+      date: sessionLogs.date,
+    })
     .from(setLogs)
     .innerJoin(sessionLogs, eq(sessionLogs.id, setLogs.sessionLogId))
-    .where(sql`${setLogs.id} in (select ${bestSetId} from json_each(${JSON.stringify(exerciseIds)}) as exercise)`)
+    .where(
+      sql`${setLogs.id} in (select ${bestSetId} from json_each(${JSON.stringify(exerciseIds)}) as exercise)`,
+    )
     .orderBy(desc(setLogs.loggedAt));
 
   return rows

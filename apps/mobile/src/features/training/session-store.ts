@@ -35,11 +35,19 @@ export async function readSession(database: Queryable, sessionLogId: string): Pr
   // Issued together, so that no write comes between them in the statement queue.
   const [log, sets, [saved]] = await Promise.all([
     readRow(database, sessionLogs, sessionLogId),
-    readRows(database, setLogs, { where: eq(setLogs.sessionLogId, sessionLogId), orderBy: [asc(setLogs.loggedAt)] }),
-    database.select().from(sessionProgresses).where(eq(sessionProgresses.sessionLogId, sessionLogId)).execute(),
+    readRows(database, setLogs, {
+      where: eq(setLogs.sessionLogId, sessionLogId),
+      orderBy: [asc(setLogs.loggedAt)],
+    }),
+    database
+      .select()
+      .from(sessionProgresses)
+      .where(eq(sessionProgresses.sessionLogId, sessionLogId))
+      .execute(),
   ]);
   if (!log) return null;
-  const progress = saved && v.is(sessionProgressSchema, saved.progress) ? saved.progress : createSessionProgress(sets);
+  const progress =
+    saved && v.is(sessionProgressSchema, saved.progress) ? saved.progress : createSessionProgress(sets);
   return { log, prescription: log.prescription, sets, progress };
 }
 
@@ -100,7 +108,11 @@ export function startSession(database: Queryable, sessionLogId: string, planDay:
 }
 
 /** Runs action on the stored state and saves the result in the same transaction. Returns whether it logged a set. */
-export function applySessionAction(database: Queryable, sessionLogId: string, action: SessionAction): Promise<boolean> {
+export function applySessionAction(
+  database: Queryable,
+  sessionLogId: string,
+  action: SessionAction,
+): Promise<boolean> {
   const now = Date.now();
   const getSetId = (set: LoggedSet) => deriveRowId('setLogs', sessionLogId, set.itemIndex, set.setIndex);
 
@@ -112,9 +124,15 @@ export function applySessionAction(database: Queryable, sessionLogId: string, ac
     // The machine only appends or removes the last set.
     const addedSet = sets[session.sets.length];
     const removedSet = session.sets[sets.length];
-    if (addedSet) await writeRows(transaction, setLogs, [{ ...addedSet, id: getSetId(addedSet), sessionLogId }]);
+    if (addedSet)
+      await writeRows(transaction, setLogs, [{ ...addedSet, id: getSetId(addedSet), sessionLogId }]);
     if (removedSet) await deleteRows(transaction, setLogs, [removedSet.id]);
-    await upsertRows(transaction, sessionProgresses, [sessionProgresses.sessionLogId], [{ sessionLogId, progress }]);
+    await upsertRows(
+      transaction,
+      sessionProgresses,
+      [sessionProgresses.sessionLogId],
+      [{ sessionLogId, progress }],
+    );
     return addedSet !== undefined;
   });
 }
@@ -122,7 +140,11 @@ export function applySessionAction(database: Queryable, sessionLogId: string, ac
 export function deleteSession(database: Queryable, sessionLogId: string): Promise<void> {
   return database.transaction(async (transaction) => {
     const sets = await readRows(transaction, setLogs, { where: eq(setLogs.sessionLogId, sessionLogId) });
-    await deleteRows(transaction, setLogs, sets.map(({ id }) => id));
+    await deleteRows(
+      transaction,
+      setLogs,
+      sets.map(({ id }) => id),
+    );
     await deleteRows(transaction, sessionLogs, [sessionLogId]);
     await transaction.delete(sessionProgresses).where(eq(sessionProgresses.sessionLogId, sessionLogId));
   });
@@ -146,6 +168,8 @@ export function deleteSet(database: Queryable, set: SetLog): Promise<void> {
     const session = await readSession(transaction, set.sessionLogId);
     if (!session) return;
     if (session.sets.length === 0) return deleteSession(transaction, set.sessionLogId);
-    await updateRow(transaction, sessionLogs, set.sessionLogId, { xpEarned: calculateSessionXp(getSetCounts(session)) });
+    await updateRow(transaction, sessionLogs, set.sessionLogId, {
+      xpEarned: calculateSessionXp(getSetCounts(session)),
+    });
   });
 }

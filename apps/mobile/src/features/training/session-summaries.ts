@@ -48,7 +48,10 @@ export async function readSessionInProgress(database: Queryable): Promise<Sessio
 }
 
 /** At least 1 for a finished session, and 0 for one in progress. */
-export function getDurationMinutes({ startedAt, endedAt }: Pick<SessionSummary, 'startedAt' | 'endedAt'>): number {
+export function getDurationMinutes({
+  startedAt,
+  endedAt,
+}: Pick<SessionSummary, 'startedAt' | 'endedAt'>): number {
   if (endedAt === null) return 0;
   return Math.max(1, Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / MILLISECONDS_PER_MINUTE));
 }

@@ -1,4 +1,10 @@
-import { addDays, calculateLevel, calculateTrainingTotals, type LocalDate, type TrainingTotals } from '@aplomb/core';
+import {
+  addDays,
+  calculateLevel,
+  calculateTrainingTotals,
+  type LocalDate,
+  type TrainingTotals,
+} from '@aplomb/core';
 import { lt } from 'drizzle-orm';
 
 import type { Queryable } from '@/db/database';

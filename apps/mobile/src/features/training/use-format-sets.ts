@@ -7,6 +7,8 @@ export function useFormatSets(): (amounts: readonly Amount[]) => string {
   const formatAmount = useFormatAmount();
   return (amounts) =>
     amounts
-      .map((amount, index) => (amounts[index + 1]?.measure === amount.measure ? amount.value : formatAmount(amount)))
+      .map((amount, index) =>
+        amounts[index + 1]?.measure === amount.measure ? amount.value : formatAmount(amount),
+      )
       .join(' · ');
 }

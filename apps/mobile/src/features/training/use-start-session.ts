@@ -15,7 +15,9 @@ export function useStartSession() {
   const { t } = useTranslation();
   const { requireAccess } = useAccess();
   const sessionInProgress = useSessionInProgress();
-  const mutation = useLocalMutation((database, planDay: PlanDay) => startSession(database, randomUUID(), planDay));
+  const mutation = useLocalMutation((database, planDay: PlanDay) =>
+    startSession(database, randomUUID(), planDay),
+  );
   const openPlayer = () => router.navigate('/session');
 
   function handleStart(planDay: PlanDay): void {
