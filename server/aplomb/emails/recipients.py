@@ -16,6 +16,7 @@ from aplomb.accounts.service import resolve_preferences
 from aplomb.entitlements.models import Purchase
 from aplomb.entitlements.rules import derive_entitlement
 from aplomb.entitlements.schemas import Entitlement
+from aplomb.plans.models import PlanRecord
 from aplomb.progress.models import CheckIn
 
 
@@ -25,7 +26,7 @@ class Recipient:
     email: str
     preferences: AccountPreferences
     entitlement: Entitlement
-    first_purchased_at: datetime | None
+    first_plan_generated_at: datetime | None
     last_check_in_date: date | None
 
     def to_local_time(self, timestamp: datetime) -> datetime:
@@ -49,8 +50,11 @@ async def load_recipients(
     last_check_in_date = select(func.max(CheckIn.date)).where(
         CheckIn.user_id == User.id, CheckIn.deleted_at.is_(None)
     )
+    first_plan_generated_at = select(func.min(PlanRecord.generated_at)).where(PlanRecord.user_id == User.id)
     users = await session.execute(
-        select(User, last_check_in_date.scalar_subquery()).where(User.id.in_(user_ids))
+        select(User, first_plan_generated_at.scalar_subquery(), last_check_in_date.scalar_subquery()).where(
+            User.id.in_(user_ids)
+        )
     )
     return [
         Recipient(
@@ -58,8 +62,8 @@ async def load_recipients(
             email=user.email,
             preferences=resolve_preferences(user, latest_preferences.get(user.id)),
             entitlement=derive_entitlement(purchases[user.id], now),
-            first_purchased_at=min((purchase.purchased_at for purchase in purchases[user.id]), default=None),
+            first_plan_generated_at=generated_at,
             last_check_in_date=check_in_date,
         )
-        for user, check_in_date in users
+        for user, generated_at, check_in_date in users
     ]

@@ -40,8 +40,11 @@ def list_due_emails(recipient: Recipient, now: datetime) -> dict[EmailKind, str]
 
 def find_check_in_due_date(recipient: Recipient, now: datetime) -> date | None:
     """Return the latest of the dates 7, 14 and 21 days after the last check-in, until a fourth week ends."""
-    if recipient.first_purchased_at is None:
+    start_date = recipient.last_check_in_date
+    if start_date is None and recipient.first_plan_generated_at:
+        # The start weight, entered with the first plan, stands in for a check-in.
+        start_date = recipient.to_local_time(recipient.first_plan_generated_at).date()
+    if start_date is None:
         return None
-    start_date = recipient.last_check_in_date or recipient.to_local_time(recipient.first_purchased_at).date()
     week_count = (recipient.to_local_time(now).date() - start_date) // timedelta(weeks=1)
     return start_date + timedelta(weeks=week_count) if 1 <= week_count <= MAX_CHECK_IN_EMAIL_COUNT else None

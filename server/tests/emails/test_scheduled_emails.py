@@ -3,9 +3,9 @@ import asyncio
 import pytest
 
 from aplomb.emails.delivery import deliver_queued_emails
-from aplomb.emails.queue import queue_email
 from aplomb.emails.scheduling import queue_due_emails
 from tests.helpers import create_pass_receipt, create_receipt, get_text_part, post_receipt
+from tests.plans.requests import post_plan
 from tests.rows import create_change, sync_changes
 
 CHECK_IN_SUBJECT = "Time for your weekly check-in"
@@ -59,6 +59,14 @@ async def test_check_in_is_due_seven_days_after_last_one(trainee, run_jobs_at, m
     assert "https://aplomb.example.com/open/check-in" in get_text_part(mailer.messages[0])
 
 
+async def test_first_check_in_is_due_seven_days_after_first_plan(trainee, run_jobs_at):
+    await post_receipt(trainee, create_pass_receipt())
+    await post_plan(trainee, localDate="2027-03-01")
+    assert CHECK_IN_SUBJECT not in await run_jobs_at("2027-03-07T12:00:00Z")
+
+    assert await run_jobs_at("2027-03-08T12:00:00Z") == [CHECK_IN_SUBJECT]
+
+
 async def test_check_in_emails_stop_after_three_unanswered_weeks(trainee, run_jobs_at):
     await check_in_on_march_1(trainee)
 
@@ -91,19 +99,17 @@ async def test_email_uses_current_language(trainee, run_jobs_at):
     assert await run_jobs_at("2027-03-07T12:00:00Z") == ["Ton essai gratuit se termine le 8\u00a0mars"]
 
 
-async def test_master_switch_stops_every_notification_email(trainee, run_jobs_at, session):
+async def test_master_switch_stops_every_notification_email(trainee, run_jobs_at):
     await post_receipt(trainee, create_receipt(expiresAt="2027-03-02T12:00:00.000Z"))
-    await queue_email(session, trainee.id, "plan_ready", "plan")
-    await session.commit()
+    await post_plan(trainee)
 
     await sync_changes(trainee, [create_change("preferences", notificationsEnabled=False)])
 
     assert await run_jobs_at("2027-03-01T13:00:00Z") == []
 
 
-async def test_plan_ready_goes_out_at_any_hour(trainee, run_jobs_at, session, mailer):
-    await queue_email(session, trainee.id, "plan_ready", "plan")
-    await session.commit()
+async def test_plan_ready_goes_out_at_any_hour(trainee, run_jobs_at, mailer):
+    await post_plan(trainee)
 
     assert await run_jobs_at("2027-03-01T23:30:00Z") == ["Your training plan is ready"]
     assert "https://aplomb.example.com/open/home" in get_text_part(mailer.messages[0])
