@@ -43,6 +43,9 @@ export function createFakePhotoStore(): PhotoStore {
       return dataUri;
     },
     delete: (key) => deleteKeys([getStorageKey(key)]),
+    async deleteTemporaryFile(uri) {
+      if (uri.startsWith('blob:')) URL.revokeObjectURL(uri);
+    },
     async deleteAll(userId) {
       const storageKeys = [...(await AsyncStorage.getAllKeys()), ...downloads.keys()];
       await deleteKeys(storageKeys.filter((storageKey) => storageKey.startsWith(getKeyPrefix(userId))));

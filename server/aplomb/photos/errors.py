@@ -11,3 +11,9 @@ class InvalidImageError(ApiError):
     status = 415
     code = "invalid_image"
     message = "`file` is not a readable JPEG or PNG image."
+
+
+class UploadCancelledError(ApiError):
+    status = 400
+    code = "upload_cancelled"
+    message = "The client disconnected before the photo was stored."

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Response
+from fastapi import APIRouter, Form, Request, Response
 
 from aplomb.auth.dependencies import CurrentUser
 from aplomb.auth.errors import UnauthorizedError
@@ -33,12 +33,14 @@ class JpegResponse(Response):
 )
 async def upload_photo(
     upload: Annotated[PhotoUpload, Form(media_type="multipart/form-data")],
+    request: Request,
     user: CurrentUser,
     session: Session,
     context: Context,
 ) -> Photo:
     """Store a photo, and analyze it when `kind` is `dayOne`. Idempotent on `id`."""
-    return Photo.model_validate(await service.store_photo(session, context, user.id, upload))
+    photo = await service.store_photo(session, context, user.id, upload, request.is_disconnected)
+    return Photo.model_validate(photo)
 
 
 @router.get("")

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Awaitable, Callable, Sequence
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -12,7 +12,7 @@ from aplomb.entitlements.rules import calculate_access_end
 from aplomb.entitlements.service import load_entitlement
 from aplomb.errors import NotFoundError
 from aplomb.events.publishing import publish_event
-from aplomb.photos.errors import PhotoTooLargeError
+from aplomb.photos.errors import PhotoTooLargeError, UploadCancelledError
 from aplomb.photos.models import StoredPhoto
 from aplomb.photos.processing import process_photo
 from aplomb.photos.schemas import PhotoUpload
@@ -28,7 +28,11 @@ UPLOAD_RATE_LIMIT = RateLimit("photo_upload", max_request_count=60, window=timed
 
 
 async def store_photo(
-    session: AsyncSession, context: AppContext, user_id: UUID, upload: PhotoUpload
+    session: AsyncSession,
+    context: AppContext,
+    user_id: UUID,
+    upload: PhotoUpload,
+    is_cancelled: Callable[[], Awaitable[bool]],
 ) -> StoredPhoto:
     """Idempotent on `upload.id`: a repeated upload returns the first photo."""
     photo_id = upload.id or uuid4()
@@ -44,6 +48,8 @@ async def store_photo(
     if (upload.file.size or 0) > MAX_FILE_BYTES:
         raise PhotoTooLargeError
     jpeg, analysis = await process_photo(upload.file.file, upload.kind, context.settings.pose_model_path)
+    if await is_cancelled():
+        raise UploadCancelledError
 
     # The lock orders this write against a retry of the same upload and against a deletion.
     await lock_user(session, user_id)

@@ -2,9 +2,11 @@ import asyncio
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from io import BytesIO
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
+from fastapi import Request
 from PIL import ExifTags, Image
 
 from aplomb.photos import service
@@ -160,3 +162,11 @@ async def test_photo_needs_a_token(free_trainee, client):
     photo = await upload_photo(free_trainee, BLANK_JPEG)
 
     assert (await client.get(f"/photos/{photo['id']}")).status_code == 401
+
+
+async def test_upload_cancelled_during_the_analysis_stores_nothing(free_trainee, context, monkeypatch):
+    monkeypatch.setattr(Request, "is_disconnected", AsyncMock(return_value=True))
+
+    await post_photo(free_trainee, BLANK_JPEG)
+
+    assert await context.services.photo_storage.list_keys(free_trainee.id) == []

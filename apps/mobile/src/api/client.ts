@@ -42,7 +42,7 @@ export function createTimeoutFetch(timeoutMs: number) {
   };
 }
 
-async function parseErrorResponse(response: Response): Promise<ApiError> {
+export async function parseErrorResponse(response: Response): Promise<ApiError> {
   const body: unknown = await response.json().catch(() => null);
   return v.is(errorBodySchema, body)
     ? new ApiError(body.code, response.status, body.message)

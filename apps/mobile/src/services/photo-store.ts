@@ -13,4 +13,6 @@ export interface PhotoStore {
   download(key: PhotoKey, url: string, headers: Record<string, string>): Promise<string>;
   delete(key: PhotoKey): Promise<void>;
   deleteAll(userId: string): Promise<void>;
+  /** Deletes a copy that the camera, the picker or the conversion left in the app's cache. */
+  deleteTemporaryFile(uri: string): Promise<void>;
 }

@@ -25,6 +25,10 @@ export function estimateBodyFat({ sex, age, heightCm, weightKg, waistCm }: BodyN
   return clampBodyFat(evaluateEquation(equations[sex].tape, [...terms, waistTerm]), sex);
 }
 
+export function calculateLeanMass(weightKg: number, bodyFat: number): number {
+  return weightKg * (1 - bodyFat / 100);
+}
+
 /** Keeps the whole range around bodyFat inside the limits. */
 export function clampBodyFat(bodyFat: number, sex: Sex): number {
   const { min, max } = BODY_FAT_LIMITS[sex];

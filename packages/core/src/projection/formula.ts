@@ -1,5 +1,5 @@
 import { HORIZON_MONTHS, roundTo, WEEKS_BY_HORIZON, type Focus, type HorizonMonths } from '../basics';
-import { BODY_FAT_MARGIN, clampBodyFat, estimateBodyFat } from './body-fat';
+import { BODY_FAT_MARGIN, calculateLeanMass, clampBodyFat, estimateBodyFat } from './body-fat';
 import type { HorizonRanges, ProjectionEstimate, ProjectionInput } from './types';
 import { projectWeightRange } from './weight';
 
@@ -40,8 +40,8 @@ function projectRanges(input: ProjectionInput, startBodyFat: number, months: Hor
     weightKgHigh: Math.floor(weightRange.max * 10 + ROUNDING_TOLERANCE) / 10,
     bodyFatLow,
     bodyFatHigh,
-    leanMassKgLow: roundTo(weightKg * (1 - bodyFatHigh / 100), 1),
-    leanMassKgHigh: roundTo(weightKg * (1 - bodyFatLow / 100), 1),
+    leanMassKgLow: roundTo(calculateLeanMass(weightKg, bodyFatHigh), 1),
+    leanMassKgHigh: roundTo(calculateLeanMass(weightKg, bodyFatLow), 1),
   };
 }
 

@@ -1,5 +1,6 @@
 export { assessTarget, type TargetAssessment } from './assess-target';
-export { estimateBodyFat } from './body-fat';
+export { selectBaseline } from './baseline';
+export { calculateLeanMass, estimateBodyFat } from './body-fat';
 export { calculateProjection } from './formula';
 export type { HorizonRanges, ProjectionEstimate, ProjectionInput } from './types';
 export { parseProjectionEstimate } from './validation';

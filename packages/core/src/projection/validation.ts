@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { HORIZON_MONTHS, WEEKS_BY_HORIZON, type Range } from '../basics';
-import { BODY_FAT_LIMITS, BODY_FAT_MARGIN } from './body-fat';
+import { BODY_FAT_LIMITS, BODY_FAT_MARGIN, calculateLeanMass } from './body-fat';
 import type { HorizonRanges, ProjectionEstimate, ProjectionInput } from './types';
 import { calculateFloorWeight, MAX_WEEKLY_GAIN, MAX_WEEKLY_LOSS } from './weight';
 
@@ -48,8 +48,8 @@ function isHorizonWithinBounds(horizon: HorizonRanges, input: ProjectionInput): 
     max: input.weightKg * (1 + MAX_WEEKLY_GAIN) ** weekCount,
   };
   const leanMassBounds = {
-    min: horizon.weightKgLow * (1 - horizon.bodyFatHigh / 100),
-    max: horizon.weightKgHigh * (1 - horizon.bodyFatLow / 100),
+    min: calculateLeanMass(horizon.weightKgLow, horizon.bodyFatHigh),
+    max: calculateLeanMass(horizon.weightKgHigh, horizon.bodyFatLow),
   };
   return (
     isRangeWithin(horizon.weightKgLow, horizon.weightKgHigh, weightBounds) &&

@@ -43,5 +43,8 @@ export function createNativePhotoStore(): PhotoStore {
     async deleteAll(userId) {
       deleteIfExists(getDirectory(userId));
     },
+    async deleteTemporaryFile(uri) {
+      if (uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
+    },
   };
 }

@@ -1,0 +1,1 @@
+ALTER TABLE `photos` ADD `state` text DEFAULT 'uploaded' NOT NULL;

@@ -1,0 +1,39 @@
+import { and, asc, eq, ne } from 'drizzle-orm';
+
+import { upsertRows } from '@/db/bulk';
+import type { Queryable } from '@/db/database';
+import { photos, type Photo } from '@/db/schema/photos';
+
+/** Oldest first, queued photos included. */
+export function readPhotos(database: Queryable): Promise<Photo[]> {
+  return database.select().from(photos).where(ne(photos.state, 'deleted')).orderBy(asc(photos.takenAt));
+}
+
+export async function readDayOnePhoto(database: Queryable): Promise<Photo | null> {
+  return (await readPhotos(database)).filter(({ kind }) => kind === 'dayOne').at(-1) ?? null;
+}
+
+/** The photos that still have to be uploaded or deleted. */
+export function readPendingPhotos(database: Queryable): Promise<Photo[]> {
+  return database.select().from(photos).where(ne(photos.state, 'uploaded')).orderBy(asc(photos.takenAt));
+}
+
+export async function markPhotoDeleted(database: Queryable, photoId: string): Promise<void> {
+  await database.update(photos).set({ state: 'deleted' }).where(eq(photos.id, photoId));
+}
+
+export async function markPhotoUploaded(database: Queryable, photoId: string): Promise<void> {
+  // A photo that was deleted during its upload stays deleted.
+  const isStillQueued = and(eq(photos.id, photoId), eq(photos.state, 'queued'));
+  await database.update(photos).set({ state: 'uploaded' }).where(isStillQueued);
+}
+
+export function replaceDayOnePhoto(
+  database: Queryable,
+  { id, takenAt }: Pick<Photo, 'id' | 'takenAt'>,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await transaction.update(photos).set({ state: 'deleted' }).where(eq(photos.kind, 'dayOne'));
+    await upsertRows(transaction, photos, [photos.id], [{ id, takenAt, kind: 'dayOne', state: 'uploaded' }]);
+  });
+}
