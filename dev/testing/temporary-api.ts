@@ -63,7 +63,10 @@ export async function startTemporaryApi(): Promise<TemporaryApi> {
   const server = spawn('server/.venv/bin/python', ['-m', 'aplomb_dev.temporary_server'], {
     cwd: REPOSITORY_DIRECTORY,
     env: { ...process.env, PYTHONPATH: ['server', 'dev'].join(path.delimiter) },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  createInterface(server.stderr).on('line', (line) => {
+    if (!line.includes('[info')) console.error(line);
   });
   const exit = once(server, 'exit');
   const [firstLine] = await Promise.race([once(createInterface(server.stdout), 'line'), exit]);

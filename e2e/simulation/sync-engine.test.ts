@@ -4,17 +4,20 @@ import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { createApiClient, getResponseData } from '@/api/client';
-import { createDefaultPreferences, readPreferences } from '@/db/account';
+import {
+  createDefaultPreferences,
+  readPreferences,
+  recordDeviceState,
+  updatePreferences,
+} from '@/db/account';
 import type { Database } from '@/db/database';
 import { readEntitlement } from '@/db/entitlement';
 import { countPendingRows, readRejectedEntries } from '@/db/outbox';
 import { readActivePlan, readPlanDays, readPlans } from '@/db/plans';
 import { readRows } from '@/db/reads';
-import { PREFERENCES_ID } from '@/db/row-ids';
-import { preferences } from '@/db/schema/account';
 import { foodEntries } from '@/db/schema/nutrition';
 import { sessionLogs, setLogs } from '@/db/schema/sessions';
-import { deleteRows, writeGeneratedRows, writeRows } from '@/db/writes';
+import { deleteRows, writeRows } from '@/db/writes';
 import { startSyncEngine } from '@/sync/engine';
 import { connectLiveUpdates } from '@/sync/live-updates';
 import { createFoodEntry, createSessionRows } from '@/testing/sync-rows';
@@ -104,13 +107,13 @@ describe('a new phone', () => {
 
   it('does not overwrite the account’s preferences with its defaults', async () => {
     const user = await server.signIn();
-    const defaults = { ...createDefaultPreferences('en'), id: PREFERENCES_ID };
+    const defaults = createDefaultPreferences({ locale: 'en', units: 'kg' });
     const oldPhone = await startPhone(user);
-    await writeRows(oldPhone.database, preferences, [{ ...defaults, reminderTime: '07:30' }]);
+    await updatePreferences(oldPhone.database, defaults, { reminderTime: '07:30' });
     await oldPhone.syncEngine.syncNow();
     const { database, syncEngine } = await startPhone(user);
 
-    await writeGeneratedRows(database, preferences, [defaults]);
+    await recordDeviceState(database, defaults, 'granted');
     await syncEngine.syncNow();
 
     expect(await readPreferences(database)).toMatchObject({ reminderTime: '07:30' });

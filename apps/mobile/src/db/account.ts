@@ -1,9 +1,8 @@
-import type { Locale } from '@aplomb/core';
-
 import type { Queryable } from './database';
 import { readRow } from './reads';
 import { PREFERENCES_ID, PROFILE_ID } from './row-ids';
 import { preferences, profiles, type Preferences, type Profile } from './schema/account';
+import { writeGeneratedRows, writeRows } from './writes';
 
 export function readProfile(database: Queryable): Promise<Profile | null> {
   return readRow(database, profiles, PROFILE_ID);
@@ -13,18 +12,50 @@ export function readPreferences(database: Queryable): Promise<Preferences | null
   return readRow(database, preferences, PREFERENCES_ID);
 }
 
-export function getDeviceTimeZone(): string {
+function getDeviceTimeZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-export function createDefaultPreferences(locale: Locale): Preferences {
+export function createDefaultPreferences({
+  locale,
+  units,
+}: Pick<Preferences, 'locale' | 'units'>): Preferences {
   return {
     locale,
-    units: 'kg',
+    units,
     timeZone: getDeviceTimeZone(),
     notificationsEnabled: true,
     notifPermission: 'undetermined',
     reminderTime: '18:00',
     dietaryRestrictions: [],
   };
+}
+
+export function updatePreferences(
+  database: Queryable,
+  defaults: Preferences,
+  patch: Partial<Preferences>,
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const current = (await readPreferences(transaction)) ?? defaults;
+    await writeRows(transaction, preferences, [{ ...current, ...patch, id: PREFERENCES_ID }]);
+  });
+}
+
+/**
+ * Records this phone's time zone and notification permission, creating the row from defaults if there is none.
+ * It is a generated write, so it never overwrites a choice that the user made on another phone.
+ */
+export function recordDeviceState(
+  database: Queryable,
+  defaults: Preferences,
+  notifPermission: Preferences['notifPermission'],
+): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const stored = await readPreferences(transaction);
+    const timeZone = getDeviceTimeZone();
+    if (stored?.timeZone === timeZone && stored.notifPermission === notifPermission) return;
+    const row = { ...(stored ?? defaults), timeZone, notifPermission, id: PREFERENCES_ID };
+    await writeGeneratedRows(transaction, preferences, [row]);
+  });
 }

@@ -18,12 +18,13 @@ export function readRejectedEntries(database: Queryable): Promise<OutboxEntry[]>
   return database.select().from(outbox).where(isNotNull(outbox.rejectionCode));
 }
 
+/** Makes rejected rows pending again: those with one of rejectionCodes, or else all. */
 export async function requeueRejectedRows(
   database: Queryable,
-  rejectionCodes: readonly string[],
+  rejectionCodes?: readonly string[],
 ): Promise<void> {
   await database
     .update(outbox)
     .set({ rejectionCode: null })
-    .where(inArray(outbox.rejectionCode, rejectionCodes));
+    .where(rejectionCodes ? inArray(outbox.rejectionCode, rejectionCodes) : isNotNull(outbox.rejectionCode));
 }

@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
 
-import { createDefaultPreferences, readPreferences } from '@/db/account';
-import { PREFERENCES_ID } from '@/db/row-ids';
+import { createDefaultPreferences, readPreferences, updatePreferences } from '@/db/account';
 import { preferences, type Preferences } from '@/db/schema/account';
-import { writeRows } from '@/db/writes';
 
 import { useDeviceSettings } from './use-device-settings';
 import { useLocalMutation } from './use-local-mutation';
@@ -15,15 +13,12 @@ export const PREFERENCES_QUERY = { key: ['preferences'], tables: [preferences], 
 export function usePreferences(): Preferences {
   const { data } = useLocalQuery(PREFERENCES_QUERY);
   const locale = useDeviceSettings((settings) => settings.locale);
-  return useMemo(() => data ?? createDefaultPreferences(locale), [data, locale]);
+  const units = useDeviceSettings((settings) => settings.units);
+  return useMemo(() => data ?? createDefaultPreferences({ locale, units }), [data, locale, units]);
 }
 
 export function useUpdatePreferences() {
-  const locale = useDeviceSettings((settings) => settings.locale);
   return useLocalMutation((database, patch: Partial<Preferences>) =>
-    database.transaction(async (transaction) => {
-      const current = (await readPreferences(transaction)) ?? createDefaultPreferences(locale);
-      await writeRows(transaction, preferences, [{ ...current, ...patch, id: PREFERENCES_ID }]);
-    }),
+    updatePreferences(database, createDefaultPreferences(useDeviceSettings.getState()), patch),
   );
 }

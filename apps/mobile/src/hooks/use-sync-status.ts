@@ -10,6 +10,5 @@ export function useSyncStatus() {
   return {
     ...status,
     isOffline: isConnected === false || needsConnection(status.error),
-    isRestoring: status.lastSyncedAt === null,
   };
 }

@@ -4,7 +4,7 @@ const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 /** A wall-clock time, formatted as HH:mm. */
 export type LocalTime = string;
 
-export function parseLocalTime(time: LocalTime): { hour: number; minute: number } {
+function parseLocalTime(time: LocalTime): { hour: number; minute: number } {
   return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
 }
 

@@ -1,10 +1,12 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { SyncedTableName } from '../synced-tables';
+
 /** One entry for each row whose current version the server has not accepted. */
 export const outbox = sqliteTable(
   'outbox',
   {
-    tableName: text().notNull(),
+    tableName: text().$type<SyncedTableName>().notNull(),
     rowId: text().notNull(),
     /** The version of the row. A response only settles the entry if it is about this version. */
     updatedAt: text().notNull(),

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { createTaskQueue } from '@/db/task-queue';
+import { cancelAllNotifications } from '@/features/reminders/reminder-queue';
 import { createLocalQueryOptions, refreshLocalQueries } from '@/hooks/use-local-query';
 import { PREFERENCES_QUERY } from '@/hooks/use-preferences';
 import type { Services } from '@/services/services';
@@ -12,7 +13,10 @@ import { useAuthStore } from './auth-store';
 // Sign-in, sign-out and a 401 can overlap, and each must find the previous one's database closed.
 const enqueueTask = createTaskQueue();
 
-export function createAuthActions({ apiUrl, tokenStore, notifier }: Services, queryClient: QueryClient) {
+export function createAuthActions(
+  { apiUrl, tokenStore, notifier, photoStore }: Services,
+  queryClient: QueryClient,
+) {
   async function startSession(credentials: Credentials): Promise<void> {
     const account = await openAccount(credentials, apiUrl, handleUnauthorized);
     account.database.subscribe((tableNames) => refreshLocalQueries(queryClient, tableNames));
@@ -28,7 +32,7 @@ export function createAuthActions({ apiUrl, tokenStore, notifier }: Services, qu
     useAuthStore.setState({ status: 'signedOut', account: null, expiredEmail });
     await closeAccount(account);
     queryClient.removeQueries();
-    await notifier.cancelAll();
+    await cancelAllNotifications(notifier);
   }
 
   function handleUnauthorized(account: Account): void {
@@ -70,12 +74,12 @@ export function createAuthActions({ apiUrl, tokenStore, notifier }: Services, qu
 
     signOut: () => enqueueTask(revokeAndEndSession),
 
-    /** Signs out and deletes the account's database file. */
-    removeAccount: (account: Account) =>
+    /** Deletes the account on the server, then its database and photos on this phone. */
+    deleteAccount: (account: Account) =>
       enqueueTask(async () => {
+        await account.api.DELETE('/account');
         await endSession(account);
-        useAuthStore.setState({ expiredEmail: null });
-        await deleteAccountDatabase(account);
+        await Promise.all([deleteAccountDatabase(account), photoStore.deleteAll(account.user.id)]);
       }),
   };
 }

@@ -10,8 +10,9 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
-import { t } from 'i18next';
 import { Platform } from 'react-native';
+
+import { i18n } from '@/i18n';
 
 import type { NotificationPermission, Notifier, ScheduledNotification } from '../notifier';
 
@@ -38,7 +39,7 @@ async function scheduleNotification({ id, channel, title, body, timestamp, url }
   // Android drops a notification whose channel is missing. Creating it again only updates its translated name.
   const channelId = await notifee.createChannel({
     ...CHANNELS[channel],
-    name: t(`reminders:channels.${channel}`),
+    name: i18n.t(`channels.${channel}`, { ns: 'reminders' }),
     sound: 'default',
     visibility: AndroidVisibility.PUBLIC,
   });
@@ -74,6 +75,7 @@ async function scheduleNotification({ id, channel, title, body, timestamp, url }
 export function createNativeNotifier(): Notifier {
   let listener: ((url: string) => void) | null = null;
   let pendingUrl: string | null = null;
+  let hasTapEvent = false;
 
   function reportTap(notification: Notification | undefined): void {
     const url = notification?.data?.url;
@@ -83,7 +85,15 @@ export function createNativeNotifier(): Notifier {
   }
 
   function handleEvent({ type, detail }: Event): void {
-    if (type === EventType.PRESS) reportTap(detail.notification);
+    if (type !== EventType.PRESS) return;
+    hasTapEvent = true;
+    reportTap(detail.notification);
+  }
+
+  // iOS always sends an event for the tap that launched the app. Android may send it before any listener exists.
+  async function reportLaunchTap(): Promise<void> {
+    const initial = await notifee.getInitialNotification();
+    if (!hasTapEvent) reportTap(initial?.notification);
   }
 
   notifee.onForegroundEvent(handleEvent);
@@ -102,6 +112,7 @@ export function createNativeNotifier(): Notifier {
       listener = newListener;
       if (pendingUrl) newListener(pendingUrl);
       pendingUrl = null;
+      if (Platform.OS === 'android') void reportLaunchTap();
       return () => {
         listener = null;
       };

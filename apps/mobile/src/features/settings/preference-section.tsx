@@ -1,0 +1,60 @@
+import { LOCALES, UNIT_SYSTEMS } from '@aplomb/core';
+import Salad from 'lucide-react-native/icons/salad';
+import Volume from 'lucide-react-native/icons/volume-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow, SwitchRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { DietaryRestrictionsSheet } from '@/features/nutrition/dietary-restrictions-sheet';
+import { updateDeviceSettings, useDeviceSettings } from '@/hooks/use-device-settings';
+import { usePreferences } from '@/hooks/use-preferences';
+
+import { useSavePreferences } from './use-save-preferences';
+
+export function PreferenceSection(): ReactNode {
+  const { t } = useTranslation('settings');
+  const { locale, units, dietaryRestrictions } = usePreferences();
+  const savePreferences = useSavePreferences();
+  const isSoundEnabled = useDeviceSettings((settings) => settings.isSoundEnabled);
+  const [isDietSheetOpen, setIsDietSheetOpen] = useState(false);
+
+  return (
+    <Section title={t('sections.preferences')}>
+      <SegmentedControl
+        label={t('language.title')}
+        options={LOCALES.map((value) => ({ value, label: t(`language.${value}`) }))}
+        value={locale}
+        onChange={(value) => savePreferences({ locale: value })}
+      />
+      <SegmentedControl
+        label={t('units.title')}
+        options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`units.${value}`) }))}
+        value={units}
+        onChange={(value) => savePreferences({ units: value })}
+      />
+      <View>
+        <SwitchRow
+          icon={Volume}
+          title={t('sound.title')}
+          hint={t('sound.hint')}
+          isOn={isSoundEnabled}
+          onChange={(isOn) => updateDeviceSettings({ isSoundEnabled: isOn })}
+        />
+        <ListRow
+          icon={Salad}
+          title={t('diet.title')}
+          hint={
+            dietaryRestrictions.length === 0
+              ? t('diet.none')
+              : t('diet.count', { count: dietaryRestrictions.length })
+          }
+          onPress={() => setIsDietSheetOpen(true)}
+        />
+      </View>
+      <DietaryRestrictionsSheet isOpen={isDietSheetOpen} onClose={() => setIsDietSheetOpen(false)} />
+    </Section>
+  );
+}
