@@ -1,9 +1,8 @@
+import { MEAL_TYPES } from '@aplomb/catalog';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSelectSchema } from 'drizzle-valibot';
 
 import { localDateSchema, syncColumns } from '../columns';
-
-const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 
 export const nutritionTargets = sqliteTable(
   'nutritionTargets',

@@ -1,0 +1,73 @@
+import { sumNutrients, type LocalDate } from '@aplomb/core';
+
+import { profiles } from '@/db/schema/account';
+import { customFoods, foodEntries, nutritionTargets, shoppingItems } from '@/db/schema/nutrition';
+import { plans } from '@/db/schema/plans';
+import { checkIns } from '@/db/schema/progress';
+import { useLocalQuery } from '@/hooks/use-local-query';
+
+import { readCustomFoods } from './custom-foods';
+import { readDiaryDay } from './diary';
+import { readFoodEntries, readRecentEntries } from './food-entries';
+import { MEAL_TABLES, readWeekMeals } from './meals';
+import { readShoppingList } from './shopping-list';
+import { readTarget, readTargetInput } from './targets';
+
+export function useNutritionTarget(date: LocalDate) {
+  return useLocalQuery({
+    key: ['nutritionTarget', date],
+    tables: [nutritionTargets],
+    read: (database) => readTarget(database, date),
+  });
+}
+
+export function useTargetInput(today: LocalDate) {
+  return useLocalQuery({
+    key: ['nutritionTargetInput', today],
+    tables: [profiles, plans, checkIns],
+    read: (database) => readTargetInput(database, today),
+  });
+}
+
+export function useDayIntake(date: LocalDate) {
+  return useLocalQuery({
+    key: ['dayIntake', date],
+    tables: [foodEntries, nutritionTargets],
+    read: async (database) => ({
+      total: sumNutrients(await readFoodEntries(database, date)),
+      target: await readTarget(database, date),
+    }),
+  });
+}
+
+export function useDiaryDay(date: LocalDate) {
+  return useLocalQuery({
+    key: ['diaryDay', date],
+    tables: [...MEAL_TABLES, nutritionTargets, customFoods],
+    read: (database) => readDiaryDay(database, date),
+  });
+}
+
+export function useWeekMeals(weekStart: LocalDate) {
+  return useLocalQuery({
+    key: ['weekMeals', weekStart],
+    tables: MEAL_TABLES,
+    read: (database) => readWeekMeals(database, weekStart),
+  });
+}
+
+export function useShoppingList(weekStart: LocalDate) {
+  return useLocalQuery({
+    key: ['shoppingList', weekStart],
+    tables: [...MEAL_TABLES, shoppingItems],
+    read: (database) => readShoppingList(database, weekStart),
+  });
+}
+
+export function useCustomFoods() {
+  return useLocalQuery({ key: ['customFoods'], tables: [customFoods], read: readCustomFoods });
+}
+
+export function useRecentEntries() {
+  return useLocalQuery({ key: ['recentFoodEntries'], tables: [foodEntries], read: readRecentEntries });
+}
