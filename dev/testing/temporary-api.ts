@@ -25,7 +25,8 @@ export interface TemporaryApi {
   stop(): Promise<void>;
 }
 
-const REPOSITORY_DIRECTORY = path.join(__dirname, '../..');
+// tsx sets __filename, but not __dirname, when an ES module imports this file.
+const REPOSITORY_DIRECTORY = path.join(path.dirname(__filename), '../..');
 const PASS_DURATION_MS = 365 * 86_400_000;
 
 const addressSchema = v.pipe(

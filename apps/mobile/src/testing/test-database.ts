@@ -7,7 +7,8 @@ import type { SqlDriver } from '@/db/sql-driver';
 
 import { createSqlJsDriver } from './sql-js-driver';
 
-const MIGRATION_DIRECTORY = path.join(__dirname, '../db/migrations');
+// tsx sets __filename, but not __dirname, when an ES module imports this file.
+const MIGRATION_DIRECTORY = path.join(path.dirname(__filename), '../db/migrations');
 
 // The app imports the .sql files through Babel, which vitest and tsx do not run.
 function readMigrations(): MigrationBundle {
