@@ -18,6 +18,7 @@ export interface TestUser {
 export interface TemporaryApi {
   apiUrl: string;
   databaseUrl: string;
+  processId: number | undefined;
   /** Signs in as email, or as a new free account. */
   signIn(email?: string): Promise<TestUser>;
   /** Signs in as a new account with a 12-month pass. */
@@ -79,6 +80,7 @@ export async function startTemporaryApi(): Promise<TemporaryApi> {
   return {
     apiUrl,
     databaseUrl,
+    processId: server.pid,
     signIn: (email) => signIn(apiUrl, email),
     async createPaidUser() {
       const user = await signIn(apiUrl);
