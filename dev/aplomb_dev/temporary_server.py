@@ -14,6 +14,9 @@ import uvicorn
 
 from aplomb_dev.databases import create_temporary_database
 
+# A client that is busy preparing data would not notice that its idle connection was closed.
+KEEP_ALIVE_SECONDS = 600
+
 
 def main() -> None:
     # Uvicorn raises the signal again after its shutdown, and the default handler would skip the cleanup.
@@ -28,7 +31,10 @@ def main() -> None:
         os.environ.update(DATABASE_URL=database_url, PHOTO_DIRECTORY=photo_directory, PUBLIC_URL=api_url)
         sys.stdout.write(json.dumps({"apiUrl": api_url, "databaseUrl": database_url}) + "\n")
         sys.stdout.flush()
-        uvicorn.Server(uvicorn.Config("aplomb_dev.main:app", log_level="warning")).run(sockets=[listener])
+        config = uvicorn.Config(
+            "aplomb_dev.main:app", log_level="warning", timeout_keep_alive=KEEP_ALIVE_SECONDS
+        )
+        uvicorn.Server(config).run(sockets=[listener])
 
 
 if __name__ == "__main__":

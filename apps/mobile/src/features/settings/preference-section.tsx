@@ -9,14 +9,16 @@ import { ListRow, SwitchRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { DietaryRestrictionsSheet } from '@/features/nutrition/dietary-restrictions-sheet';
+import { useDietSummary } from '@/features/nutrition/use-diet-summary';
 import { updateDeviceSettings, useDeviceSettings } from '@/hooks/use-device-settings';
 import { usePreferences } from '@/hooks/use-preferences';
 
 import { useSavePreferences } from './use-save-preferences';
 
 export function PreferenceSection(): ReactNode {
-  const { t } = useTranslation('settings');
-  const { locale, units, dietaryRestrictions } = usePreferences();
+  const { t } = useTranslation(['settings', 'nutrition']);
+  const { locale, units } = usePreferences();
+  const dietSummary = useDietSummary();
   const savePreferences = useSavePreferences();
   const isSoundEnabled = useDeviceSettings((settings) => settings.isSoundEnabled);
   const [isDietSheetOpen, setIsDietSheetOpen] = useState(false);
@@ -45,12 +47,8 @@ export function PreferenceSection(): ReactNode {
         />
         <ListRow
           icon={Salad}
-          title={t('diet.title')}
-          hint={
-            dietaryRestrictions.length === 0
-              ? t('diet.none')
-              : t('diet.count', { count: dietaryRestrictions.length })
-          }
+          title={t('nutrition:diet.title')}
+          hint={dietSummary}
           onPress={() => setIsDietSheetOpen(true)}
         />
       </View>

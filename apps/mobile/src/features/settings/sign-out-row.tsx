@@ -14,7 +14,7 @@ export function SignOutRow(): ReactNode {
   const { t } = useTranslation('settings');
   const { signOut } = useAuth();
   const { pendingCount, rejectedEntries } = useOutbox();
-  const queuedPhotos = usePhotos().data?.filter(({ isQueued }) => isQueued) ?? [];
+  const queuedPhotos = usePhotos().data?.filter(({ state }) => state === 'queued') ?? [];
   const unsyncedCount = pendingCount + rejectedEntries.length + queuedPhotos.length;
 
   async function confirmSignOut(): Promise<void> {
