@@ -69,6 +69,11 @@ export async function logSets(database: Queryable, sessionLogId: string, setCoun
     const step = session && getSessionStep(session);
     if (step?.kind !== 'set') throw new Error(`Session ${sessionLogId} has no set to log`);
     const { itemIndex, setIndex, target } = step.set;
-    await applySessionAction(database, sessionLogId, { type: 'logSet', itemIndex, setIndex, value: value ?? target.value });
+    await applySessionAction(database, sessionLogId, {
+      type: 'logSet',
+      itemIndex,
+      setIndex,
+      value: value ?? target.value,
+    });
   }
 }

@@ -51,7 +51,11 @@ describe('readTrainingStats', () => {
 
     await writeSession('2027-01-06', [10]);
 
-    expect(await readTrainingStats(database, '2027-01-10')).toMatchObject({ streak: 3, totalXp: 180, level: 1 });
+    expect(await readTrainingStats(database, '2027-01-10')).toMatchObject({
+      streak: 3,
+      totalXp: 180,
+      level: 1,
+    });
   });
 
   it('skips a session whose prescription is corrupt', async () => {
@@ -65,29 +69,46 @@ describe('readTrainingStats', () => {
     const trainingDays = plan.days.filter((day) => day.type === 'training').slice(0, 5);
     const sessions = trainingDays.map((day) => createSessionRows(2, { date: day.date, planDayId: day.id }));
     const changeArbitrary = fc.record({
-      kind: fc.constantFrom('writeLog', 'writeSets', 'reopenLog', 'deleteLog', 'deleteSet', 'archivePlan', 'none'),
+      kind: fc.constantFrom(
+        'writeLog',
+        'writeSets',
+        'reopenLog',
+        'deleteLog',
+        'deleteSet',
+        'archivePlan',
+        'none',
+      ),
       rows: fc.constantFrom(...sessions),
       dayOffset: fc.nat(16),
     });
 
-    const property = fc.asyncProperty(fc.array(changeArbitrary, { minLength: 15, maxLength: 25 }), async (changes) => {
-      const [cached, uncached] = [await createTestDatabase(), await createTestDatabase()];
-      for (const target of [cached, uncached]) await storePlans(target, [plan]);
+    const property = fc.asyncProperty(
+      fc.array(changeArbitrary, { minLength: 15, maxLength: 25 }),
+      async (changes) => {
+        const [cached, uncached] = [await createTestDatabase(), await createTestDatabase()];
+        for (const target of [cached, uncached]) await storePlans(target, [plan]);
 
-      for (const { kind, rows, dayOffset } of changes) {
-        for (const target of [cached, uncached]) {
-          if (kind === 'writeLog') await writeRows(target, sessionLogs, [rows.session]);
-          if (kind === 'writeSets') await writeRows(target, setLogs, rows.sets);
-          if (kind === 'reopenLog') await writeRows(target, sessionLogs, [{ ...rows.session, endedAt: null }]);
-          if (kind === 'deleteLog') await deleteRows(target, sessionLogs, [rows.session.id]);
-          if (kind === 'deleteSet') await deleteRows(target, setLogs, rows.sets.slice(1).map(({ id }) => id));
-          if (kind === 'archivePlan') await storePlans(target, [{ ...plan, status: 'archived' }]);
+        for (const { kind, rows, dayOffset } of changes) {
+          for (const target of [cached, uncached]) {
+            if (kind === 'writeLog') await writeRows(target, sessionLogs, [rows.session]);
+            if (kind === 'writeSets') await writeRows(target, setLogs, rows.sets);
+            if (kind === 'reopenLog')
+              await writeRows(target, sessionLogs, [{ ...rows.session, endedAt: null }]);
+            if (kind === 'deleteLog') await deleteRows(target, sessionLogs, [rows.session.id]);
+            if (kind === 'deleteSet')
+              await deleteRows(
+                target,
+                setLogs,
+                rows.sets.slice(1).map(({ id }) => id),
+              );
+            if (kind === 'archivePlan') await storePlans(target, [{ ...plan, status: 'archived' }]);
+          }
+          const today = addDays(START_DATE, dayOffset);
+          await uncached.delete(trainingCheckpoints);
+          expect(await readTrainingStats(cached, today)).toEqual(await readTrainingStats(uncached, today));
         }
-        const today = addDays(START_DATE, dayOffset);
-        await uncached.delete(trainingCheckpoints);
-        expect(await readTrainingStats(cached, today)).toEqual(await readTrainingStats(uncached, today));
-      }
-    });
+      },
+    );
     await fc.assert(property, { seed: 6, numRuns: 15 });
   });
 });
@@ -171,7 +192,11 @@ describe('readAchievementHistory', () => {
       { id: 'second', date: '2027-01-11', proteinG: 160, ...target },
     ]);
     const dates = ['2027-01-05', '2027-01-05', '2027-01-12', '2027-01-12'];
-    await writeRows(database, foodEntries, dates.map((date) => createFoodEntry({ date, proteinG: 75 })));
+    await writeRows(
+      database,
+      foodEntries,
+      dates.map((date) => createFoodEntry({ date, proteinG: 75 })),
+    );
 
     expect((await readAchievementHistory(database, '2027-01-12')).foodDays).toEqual([
       { date: '2027-01-05', isProteinTargetMet: true },

@@ -11,7 +11,13 @@ import { createTestDatabase } from '@/testing/test-database';
 import { createTrainingPlan, logSets, startPlannedSession } from '@/testing/training-plans';
 
 import { readDaySummaries } from './day-summaries';
-import { applySessionAction, closeAbandonedSessions, deleteSet, finishSession, readSession } from './session-store';
+import {
+  applySessionAction,
+  closeAbandonedSessions,
+  deleteSet,
+  finishSession,
+  readSession,
+} from './session-store';
 import { getDurationMinutes, readSessionInProgress } from './session-summaries';
 import { readTrainingStats } from './training-stats';
 
@@ -102,7 +108,10 @@ describe('a session in progress', () => {
     await driver.execute(`update sessionProgresses set progress = '{"itemIndex"'`, []);
 
     const session = await readSession(database, sessionLogId);
-    expect(session && getSessionStep(session)).toMatchObject({ kind: 'set', set: { exerciseId: 'sumo-squat', setIndex: 1 } });
+    expect(session && getSessionStep(session)).toMatchObject({
+      kind: 'set',
+      set: { exerciseId: 'sumo-squat', setIndex: 1 },
+    });
   });
 
   it('earns its XP once when it is finished twice', async () => {
@@ -137,7 +146,10 @@ describe('a session in progress', () => {
     setLocalTime(TUESDAY, '00:01');
     await closeAbandonedSessions(database);
 
-    expect(await readDay(MONDAY, TUESDAY)).toMatchObject({ status: 'done', session: { completedSetCount: 7, xp: 120 } });
+    expect(await readDay(MONDAY, TUESDAY)).toMatchObject({
+      status: 'done',
+      session: { completedSetCount: 7, xp: 120 },
+    });
     expect(await database.select().from(sessionProgresses)).toEqual([]);
   });
 });
