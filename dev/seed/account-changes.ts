@@ -1,12 +1,13 @@
 import { getYear, type LocalDate, type Locale } from '@aplomb/core';
 import { PREFERENCES_ID, PROFILE_ID } from '@aplomb/mobile/src/db/row-ids';
 
-import { createRowVersion, type Change } from './changes';
+import { createRowVersion, toTimestamp, type Change } from './changes';
 import { PERSONAS } from './personas';
 
-export function createAccountChanges(locale: Locale, today: LocalDate): Change[] {
+export function createAccountChanges(locale: Locale, startDate: LocalDate, today: LocalDate): Change[] {
   const { sex, age, heightCm, startWeightKg, targetWeightKg, activityLevel } = PERSONAS[locale];
-  const updatedAt = new Date().toISOString();
+  // A later change of the profile would restart the projection on its date.
+  const updatedAt = toTimestamp(startDate, 0);
   return [
     {
       table: 'profiles',

@@ -17,7 +17,8 @@ export const CHECK_IN_HOUR = 8;
 const WEEKLY_LOSS_KG = 0.28;
 const WEIGHT_NOISE_KG = 0.6;
 const WAIST_CM_PER_KG = 1.3;
-const WEEKS_PER_SKIPPED_WAIST = 4;
+// A waist in the first two weeks would become an input of the projection.
+const WEEKS_WITHOUT_WAIST = [1, 2, 6];
 
 /** One check-in a week after startDate and before endDate. When endDate is whole weeks later, the next is due on it. */
 export function createCheckIns(
@@ -36,7 +37,7 @@ export function createCheckIns(
       ...createRowVersion(deriveRowId('checkIns', getWeekStart(date)), toTimestamp(date, CHECK_IN_HOUR)),
       date,
       weightKg: roundTo(persona.startWeightKg - lossKg + noiseKg, 1),
-      waistCm: weekCount % WEEKS_PER_SKIPPED_WAIST === 0 ? null : waistCm,
+      waistCm: WEEKS_WITHOUT_WAIST.includes(weekCount) ? null : waistCm,
       energy: 3 + Math.floor(getNoise(`energy:${weekCount}`) * 3),
       photoId: null,
     };

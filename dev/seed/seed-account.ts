@@ -152,7 +152,7 @@ export async function seedAccount(options: SeedOptions): Promise<SeededAccount> 
     endDate: kind === 'expired' ? addDays(today, -DAYS_SINCE_EXPIRY) : today,
     today,
   };
-  await pushChanges(client, createAccountChanges(locale, today));
+  await pushChanges(client, createAccountChanges(locale, history.startDate, today));
   const plan =
     kind === 'free' ? await createPlan(client, history, today) : await seedPaidHistory(client, history);
   await seedProjection(client, history);
