@@ -1,5 +1,4 @@
 export { assessTarget, type TargetAssessment } from './assess-target';
-export { selectBaseline } from './baseline';
 export { calculateLeanMass, estimateBodyFat } from './body-fat';
 export { calculateProjection } from './formula';
 export type { HorizonRanges, ProjectionEstimate, ProjectionInput } from './types';

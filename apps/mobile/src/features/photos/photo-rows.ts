@@ -1,4 +1,4 @@
-import { and, asc, eq, ne } from 'drizzle-orm';
+import { and, asc, desc, eq, ne } from 'drizzle-orm';
 
 import { upsertRows } from '@/db/bulk';
 import type { Queryable } from '@/db/database';
@@ -10,7 +10,13 @@ export function readPhotos(database: Queryable): Promise<Photo[]> {
 }
 
 export async function readDayOnePhoto(database: Queryable): Promise<Photo | null> {
-  return (await readPhotos(database)).filter(({ kind }) => kind === 'dayOne').at(-1) ?? null;
+  const [photo] = await database
+    .select()
+    .from(photos)
+    .where(and(eq(photos.kind, 'dayOne'), ne(photos.state, 'deleted')))
+    .orderBy(desc(photos.takenAt))
+    .limit(1);
+  return photo ?? null;
 }
 
 /** The photos that still have to be uploaded or deleted. */

@@ -4,26 +4,25 @@ import {
   calculateProjection,
   clamp,
   parseProjectionEstimate,
-  selectBaseline,
   toLocalDate,
   type HorizonMonths,
   type LocalDate,
   type ProjectionEstimate,
   type ProjectionInput,
 } from '@aplomb/core';
-import { asc, desc } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import * as v from 'valibot';
 
 import { readProfile } from '@/db/account';
 import type { Queryable } from '@/db/database';
 import { readActivePlan } from '@/db/plans';
-import { readRows } from '@/db/reads';
 import type { Profile } from '@/db/schema/account';
 import { projections } from '@/db/schema/photos';
 import type { Plan } from '@/db/schema/plans';
-import { checkIns } from '@/db/schema/progress';
 import { readDayOnePhoto } from '@/features/photos/photo-rows';
 import { photoStatusSchema, type PhotoStatus } from '@/features/photos/photo-status';
+
+import { readBaseline } from './baseline';
 
 export interface ProjectionRequest {
   input: ProjectionInput;
@@ -76,10 +75,9 @@ export async function readCurrentProjection(database: Queryable): Promise<Curren
 
   const photo = await readDayOnePhoto(database);
   const startDate = getStartDate(plan, profile);
-  const { weightKg, waistCm, isPhotoUsable, photoWeightKg } = selectBaseline({
+  const { weightKg, waistCm, isPhotoUsable, photoWeightKg } = await readBaseline(database, {
     startDate,
     startWeightKg: profile.startWeightKg,
-    checkIns: await readRows(database, checkIns, { orderBy: [asc(checkIns.date)] }),
     photoDate: photo && toLocalDate(Date.parse(photo.takenAt)),
   });
   const { sex, heightCm, targetWeightKg } = profile;
@@ -97,7 +95,7 @@ export async function readCurrentProjection(database: Queryable): Promise<Curren
     ...request,
     ...(result ?? { estimate: calculateProjection(request.input), photoStatus: 'none' }),
     startDate,
-    dayOnePhoto: photo && { id: photo.id, weightKg: photoWeightKg ?? weightKg },
+    dayOnePhoto: photo && { id: photo.id, weightKg: photoWeightKg },
     isFallback: !result,
   };
 }
