@@ -79,15 +79,20 @@ function getChangeDirection(changeKg: number): number {
   return Math.abs(changeKg) < TARGET_TOLERANCE_KG ? 0 : Math.sign(changeKg);
 }
 
+/** True at the target, and past it in the direction of the change from startKg. */
+export function hasReachedTarget(startKg: number, currentKg: number, targetKg: number): boolean {
+  const remainingDirection = getChangeDirection(targetKg - currentKg);
+  return remainingDirection === 0 || remainingDirection === -getChangeDirection(targetKg - startKg);
+}
+
 function getTrendStatus(
   projection: WeightProjection,
   current: DatedWeight,
   targetKg: number,
 ): WeightTrendStatus {
   const { start, horizons } = projection;
-  const targetDirection = getChangeDirection(targetKg - start.weightKg);
-  const remainingDirection = getChangeDirection(targetKg - current.weightKg);
-  if (targetDirection !== 0 && remainingDirection !== targetDirection) return 'reached';
+  const hasTargetChange = getChangeDirection(targetKg - start.weightKg) !== 0;
+  if (hasTargetChange && hasReachedTarget(start.weightKg, current.weightKg, targetKg)) return 'reached';
 
   const { min, max } = getProjectedRange(projection, current.date);
   const weightKg = roundTo(current.weightKg, 1);

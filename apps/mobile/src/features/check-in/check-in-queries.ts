@@ -1,6 +1,7 @@
-import { toLocalDate, type LocalDate } from '@aplomb/core';
-import { desc, min, type SQL } from 'drizzle-orm';
+import { getWeekStart, toLocalDate, type DatedWeight, type LocalDate } from '@aplomb/core';
+import { desc, lt, min, type SQL } from 'drizzle-orm';
 
+import { readProfile } from '@/db/account';
 import type { Queryable } from '@/db/database';
 import { readRows } from '@/db/reads';
 import { plans } from '@/db/schema/plans';
@@ -19,4 +20,13 @@ export async function readDayOneDate(database: Queryable): Promise<LocalDate | n
   if (!first?.startDate || !first.generatedAt) return null;
   const generationDate = toLocalDate(new Date(first.generatedAt));
   return generationDate < first.startDate ? generationDate : first.startDate;
+}
+
+/** The last weight before the week of date: a check-in, or else the start weight. Null before onboarding. */
+export async function readPreviousWeight(database: Queryable, date: LocalDate): Promise<DatedWeight | null> {
+  const checkIn = await readLatestCheckIn(database, lt(checkIns.date, getWeekStart(date)));
+  if (checkIn) return checkIn;
+  const profile = await readProfile(database);
+  const dayOneDate = await readDayOneDate(database);
+  return profile && dayOneDate ? { date: dayOneDate, weightKg: profile.startWeightKg } : null;
 }

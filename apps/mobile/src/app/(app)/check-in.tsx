@@ -1,0 +1,1 @@
+export { NewCheckInScreen as default } from '@/features/check-in/check-in-screen';

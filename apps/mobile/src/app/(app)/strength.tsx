@@ -1,0 +1,1 @@
+export { StrengthScreen as default } from '@/features/progress/strength-screen';
