@@ -17,7 +17,7 @@ import { createAccountChanges } from './account-changes';
 import { createActivityChanges } from './activity-changes';
 import { toTimestamp, type Change, type Schemas } from './changes';
 import { CHECK_IN_HOUR, createCheckIns } from './check-ins';
-import { createTargetChanges } from './nutrition-changes';
+import { createDiaryChanges, createTargetChanges } from './nutrition-changes';
 import { PERSONAS, TRAINING_DAY_OFFSETS, type Persona } from './personas';
 import { postReceipt, pushChanges, signIn, uploadPhoto, type SeedClient } from './seed-client';
 import { createSessionChanges } from './session-changes';
@@ -78,7 +78,7 @@ async function seedTraining(
   return plan.endDate < history.today ? seedTraining(client, history, addDays(plan.endDate, 1)) : plan;
 }
 
-async function seedCheckIns(client: SeedClient, { persona, startDate, endDate }: History): Promise<void> {
+async function seedBodyData(client: SeedClient, { persona, startDate, endDate }: History): Promise<void> {
   const checkIns = createCheckIns(persona, startDate, endDate);
   const photographedCheckIns = [
     { checkIn: checkIns.at(-5), fileName: persona.dayOnePhoto },
@@ -89,9 +89,11 @@ async function seedCheckIns(client: SeedClient, { persona, startDate, endDate }:
     const takenAt = toTimestamp(checkIn.date, CHECK_IN_HOUR);
     checkIn.photoId = await uploadPhoto(client, { fileName, kind: 'checkin', takenAt });
   }
+  const weights = [{ date: startDate, weightKg: persona.startWeightKg }, ...checkIns];
   await pushChanges(client, [
     ...checkIns.map((row): Change => ({ table: 'checkIns', row })),
-    ...createTargetChanges(persona, [{ date: startDate, weightKg: persona.startWeightKg }, ...checkIns]),
+    ...createTargetChanges(persona, weights),
+    ...createDiaryChanges(persona, weights, endDate),
     ...createActivityChanges(startDate, endDate),
   ]);
 }
@@ -107,7 +109,7 @@ async function seedPaidHistory(client: SeedClient, history: History): Promise<Sc
       : { productId: 'monthly', expiresAt: toTimestamp(addMonths(today, 1), 0) };
   await postReceipt(client, { ...purchase, purchasedAt });
   const plan = await seedTraining(client, history, startDate);
-  await seedCheckIns(client, history);
+  await seedBodyData(client, history);
   // The server accepts paid rows only during the entitlement, so the expiry comes last.
   if (endDate < today) {
     await postReceipt(client, { productId: 'monthly', purchasedAt, expiresAt: toTimestamp(endDate, 0) });
