@@ -1,5 +1,6 @@
 import exerciseRecords from '../../data/exercises.json';
 import progressionRecords from '../../data/progressions.json';
+import { parseMember } from '../parse-member';
 import {
   EQUIPMENT,
   MEASURES,
@@ -9,13 +10,6 @@ import {
   type Exercise,
   type Progression,
 } from './types';
-
-/** Narrows a JSON string to its union type. */
-function parseMember<Member extends string>(members: readonly Member[], value: string): Member {
-  const member = members.find((candidate) => candidate === value);
-  if (member === undefined) throw new Error(`Catalog value "${value}" is not one of: ${members.join(', ')}`);
-  return member;
-}
 
 export const EXERCISES: readonly Exercise[] = exerciseRecords.map((record) => ({
   ...record,

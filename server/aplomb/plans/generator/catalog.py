@@ -14,8 +14,10 @@ CATALOG_DIRECTORY = Path(__file__).resolve().parents[4] / "packages" / "catalog"
 MAX_DIFFICULTY = 5
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Exercise:
+    """The catalog holds one instance per id, so instances compare by identity."""
+
     id: str
     pattern: Pattern
     progression_id: str

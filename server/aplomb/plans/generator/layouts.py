@@ -255,7 +255,7 @@ MOBILITY_LAYOUTS: Layouts = {
             "wristsAndShoulders",
             create_support_slots("vertical-push", "upper-back")
             + create_long_stretch_slots("wrist-mobility", "shoulder-mobility")
-            + create_stretch_slots("spine-mobility", "hip-mobility", "hamstring-mobility"),
+            + create_stretch_slots("spine-mobility", "hip-mobility", "hamstring-mobility", "ankle-mobility"),
         ),
     ),
     "lower": (

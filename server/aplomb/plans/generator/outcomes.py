@@ -61,4 +61,4 @@ def grade_items(items: Sequence[LoggedItem], focus: Focus) -> Outcome:
 def exceeds_range(item: LoggedItem, focus: Focus) -> bool:
     target_range = get_target_range(item.exercise, focus)
     threshold = target_range.maximum + EXCEEDING_INCREMENT_COUNT * target_range.increment
-    return not item.is_swapped and min(item.amounts) >= threshold
+    return not item.is_swapped and len(item.amounts) >= item.sets and min(item.amounts) >= threshold

@@ -9,7 +9,7 @@ from typing import Literal
 from aplomb.plans.generator.outcomes import LoggedItem, Outcome, grade_week
 from aplomb.plans.generator.progress import Position, Positions, ProgressionRules
 from aplomb.plans.generator.schedule import get_week_index, select_day_offsets
-from aplomb.plans.generator.sessions import Session, create_session
+from aplomb.plans.generator.sessions import Session, create_sessions
 from aplomb.plans.generator.splits import create_split
 from aplomb.plans.generator.trainee import Trainee
 
@@ -65,8 +65,7 @@ def generate_weeks(
     positions = rules.create_initial_positions()
     changes: tuple[Change, ...] = ()
     for week_index in range(week_count):
-        sessions = {offset: create_session(layout, positions, trainee) for offset, layout in split.items()}
-        week = Week(sessions, positions, changes)
+        week = Week(create_sessions(split, positions, trainee), positions, changes)
         weeks.append(week)
         if week_index < completed_week_count:
             outcomes = grade_week(items_by_week[week_index], trainee.focus)

@@ -1,10 +1,10 @@
-"""Turns a session layout and the week's positions into a prescription."""
+"""Turns the split and a week's positions into that week's sessions."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, replace
 from typing import Literal
 
-from aplomb.plans.generator.catalog import EXERCISES, Equipment, Exercise
+from aplomb.plans.generator.catalog import EXERCISES, Equipment, Exercise, Pattern
 from aplomb.plans.generator.progress import Positions
 from aplomb.plans.generator.slots import SessionLayout, SessionName
 from aplomb.plans.generator.trainee import Trainee
@@ -60,19 +60,33 @@ def estimate_item_seconds(item: Item) -> float:
     return item.sets * (work_seconds * side_count + item.rest_sec)
 
 
-def create_session(layout: SessionLayout, positions: Positions, trainee: Trainee) -> Session:
-    items: list[Item] = []
+def create_sessions(
+    split: Mapping[int, SessionLayout], positions: Positions, trainee: Trainee
+) -> dict[int, Session]:
+    """Return the week's sessions, keyed by day offset as split is."""
+    items_by_offset = {offset: create_items(layout, positions) for offset, layout in split.items()}
+    equipment_warm_up_ids = assign_equipment_warm_ups(items_by_offset, trainee)
+    is_circuit = trainee.focus == "definition"
+    return {
+        offset: Session(
+            name_key=split[offset].name_key,
+            format="circuit" if is_circuit else "sets",
+            items=equalize_rounds(items) if is_circuit else items,
+            warm_up_items=create_warm_up(items, equipment_warm_up_ids.get(offset, ())),
+        )
+        for offset, items in items_by_offset.items()
+    }
+
+
+def create_items(layout: SessionLayout, positions: Positions) -> tuple[Item, ...]:
+    items = []
     unused_positions = dict(positions)
     for slot in layout.slots:
         if progression_id := next((key for key in slot.progression_ids if key in unused_positions), None):
             position = unused_positions.pop(progression_id)
             sets = slot.sets + 1 if position.has_added_set else slot.sets
             items.append(Item(position.exercise, sets, position.target, slot.rest_sec))
-
-    warm_up_items = create_warm_up(items, trainee)
-    if trainee.focus == "definition":
-        return Session(layout.name_key, "circuit", equalize_rounds(items), warm_up_items)
-    return Session(layout.name_key, "sets", tuple(items), warm_up_items)
+    return tuple(items)
 
 
 def equalize_rounds(items: Sequence[Item]) -> tuple[Item, ...]:
@@ -81,23 +95,35 @@ def equalize_rounds(items: Sequence[Item]) -> tuple[Item, ...]:
     return tuple(replace(item, sets=round_count) for item in items)
 
 
-def create_warm_up(items: Sequence[Item], trainee: Trainee) -> tuple[Item, ...]:
-    """Prepare the joints that items load, and include one easy set on equipment that items leave unused."""
-    patterns = {item.exercise.pattern for item in items}
-    exercise_ids = ["marching-in-place", "cat-cow"]
-    if "legs" in patterns:
+def has_pattern(items: Sequence[Item], *patterns: Pattern) -> bool:
+    return any(item.exercise.pattern in patterns for item in items)
+
+
+def assign_equipment_warm_ups(
+    items_by_offset: Mapping[int, Sequence[Item]], trainee: Trainee
+) -> dict[int, list[str]]:
+    """Spread easy sets on the equipment that the week's items leave unused over the upper-body sessions."""
+    used_equipment = (item.exercise.equipment for items in items_by_offset.values() for item in items)
+    unused_equipment = trainee.equipment.difference(*used_equipment)
+    exercise_ids = [
+        exercise_id
+        for equipment, exercise_id in WARM_UP_ID_BY_EQUIPMENT.items()
+        if equipment in unused_equipment
+    ]
+    offsets = [offset for offset, items in items_by_offset.items() if has_pattern(items, "push", "pull")]
+    return {offset: exercise_ids[index :: len(offsets)] for index, offset in enumerate(offsets)}
+
+
+def create_warm_up(items: Sequence[Item], equipment_exercise_ids: Iterable[str]) -> tuple[Item, ...]:
+    exercise_ids = ["marching-in-place"]
+    if has_pattern(items, "legs"):
         exercise_ids.append("leg-swing")
-    if "push" in patterns:
-        exercise_ids.append("wrist-rock")
-    if patterns & {"push", "pull"}:
+    if has_pattern(items, "push", "pull"):
         exercise_ids.append("arm-circles")
-        unused_equipment = trainee.equipment.difference(*(item.exercise.equipment for item in items))
-        exercise_ids += [
-            exercise_id
-            for equipment, exercise_id in WARM_UP_ID_BY_EQUIPMENT.items()
-            if equipment in unused_equipment
-        ][:1]
+    exercise_ids.append("cat-cow")
+    if has_pattern(items, "push"):
+        exercise_ids.append("wrist-rock")
     return tuple(
         Item(EXERCISES[exercise_id], 1, WARM_UP_TARGETS[exercise_id], WARM_UP_REST_SEC)
-        for exercise_id in exercise_ids
+        for exercise_id in (*exercise_ids, *equipment_exercise_ids)
     )
