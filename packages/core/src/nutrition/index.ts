@@ -5,6 +5,7 @@ export * from './meals';
 export * from './nutrients';
 export * from './restrictions';
 export * from './search-index';
+export { splitWords } from './search-terms';
 export * from './servings';
 export * from './shopping-list';
 export * from './targets';

@@ -1,5 +1,6 @@
 import { sumNutrients, type LocalDate } from '@aplomb/core';
 
+import { readRow } from '@/db/reads';
 import { profiles } from '@/db/schema/account';
 import { customFoods, foodEntries, nutritionTargets, shoppingItems } from '@/db/schema/nutrition';
 import { plans } from '@/db/schema/plans';
@@ -9,7 +10,7 @@ import { useLocalQuery } from '@/hooks/use-local-query';
 import { readCustomFoods } from './custom-foods';
 import { readDiaryDay } from './diary';
 import { readFoodEntries, readRecentEntries } from './food-entries';
-import { MEAL_TABLES, readWeekMeals } from './meals';
+import { MEAL_TABLES } from './meals';
 import { readShoppingList } from './shopping-list';
 import { readTarget, readTargetInput } from './targets';
 
@@ -48,14 +49,6 @@ export function useDiaryDay(date: LocalDate) {
   });
 }
 
-export function useWeekMeals(weekStart: LocalDate) {
-  return useLocalQuery({
-    key: ['weekMeals', weekStart],
-    tables: MEAL_TABLES,
-    read: (database) => readWeekMeals(database, weekStart),
-  });
-}
-
 export function useShoppingList(weekStart: LocalDate) {
   return useLocalQuery({
     key: ['shoppingList', weekStart],
@@ -64,10 +57,25 @@ export function useShoppingList(weekStart: LocalDate) {
   });
 }
 
-export function useCustomFoods() {
-  return useLocalQuery({ key: ['customFoods'], tables: [customFoods], read: readCustomFoods });
+export function useUserFoods() {
+  return useLocalQuery({
+    key: ['userFoods'],
+    tables: [foodEntries, customFoods],
+    read: async (database) => ({
+      recentEntries: await readRecentEntries(database),
+      customFoods: await readCustomFoods(database),
+    }),
+  });
 }
 
-export function useRecentEntries() {
-  return useLocalQuery({ key: ['recentFoodEntries'], tables: [foodEntries], read: readRecentEntries });
+/** What the entry form needs. entry is null without entryId. */
+export function useEntryContext(entryId: string | undefined) {
+  return useLocalQuery({
+    key: ['foodEntryContext', entryId],
+    tables: [foodEntries, customFoods],
+    read: async (database) => ({
+      entry: entryId === undefined ? null : await readRow(database, foodEntries, entryId),
+      customFoods: await readCustomFoods(database),
+    }),
+  });
 }

@@ -1,0 +1,1 @@
+export { AddFoodScreen as default } from '@/features/nutrition/foods/add-food-screen';

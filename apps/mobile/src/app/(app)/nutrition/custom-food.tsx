@@ -1,0 +1,1 @@
+export { CustomFoodScreen as default } from '@/features/nutrition/foods/custom-food-screen';
