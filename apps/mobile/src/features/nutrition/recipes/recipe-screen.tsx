@@ -46,6 +46,7 @@ function LogButton({ recipe, servings }: { recipe: Recipe; servings: number }): 
   const { t } = useTranslation('nutrition');
   const { requireAccess } = useAccess();
   const { addEntries, isPending } = useEntryActions();
+  const { formatPortions } = useNutritionFormat();
   const today = useToday();
   const { date = today } = useRouteParameters();
   const meal = useDiaryDay(date).data?.meals.find(
@@ -54,10 +55,11 @@ function LogButton({ recipe, servings }: { recipe: Recipe; servings: number }): 
 
   if (meal && date <= today) {
     const message = t('diary.logged', { meal: t(`mealTypes.${meal.mealType}`) });
-    const entry = createMealEntry({ ...meal, servings: clamp(servings, getServingsRange(recipe)) });
+    const eatenServings = clamp(servings, getServingsRange(recipe));
+    const entry = createMealEntry({ ...meal, servings: eatenServings });
     return (
       <Button
-        label={t('recipe.logMeal')}
+        label={t('recipe.logMeal', { amount: formatPortions(eatenServings, 'serving') })}
         isBusy={isPending}
         onPress={() => addEntries([entry], message, goBack)}
       />
