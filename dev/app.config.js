@@ -7,6 +7,7 @@ module.exports = {
   version: expo.version,
   scheme: expo.scheme,
   experiments: expo.experiments,
+  userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ['web'],
   web: { output: 'single' },
 };

@@ -1,1 +1,4 @@
-module.exports = require('../apps/mobile/tailwind.config.js');
+const path = require('node:path');
+const appConfig = require('../apps/mobile/tailwind.config.js');
+
+module.exports = { ...appConfig, content: [...appConfig.content, path.join(__dirname, 'panel/*.tsx')] };

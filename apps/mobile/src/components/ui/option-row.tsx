@@ -38,6 +38,8 @@ interface OptionRowProps {
   role?: SelectionRole;
   isSelected: boolean;
   isDisabled?: boolean;
+  /** Cannot be changed, but stays fully legible. */
+  isLocked?: boolean;
   onPress: () => void;
 }
 
@@ -48,6 +50,7 @@ export function OptionRow({
   role = 'radio',
   isSelected,
   isDisabled,
+  isLocked = false,
   onPress,
 }: OptionRowProps): ReactNode {
   return (
@@ -56,9 +59,12 @@ export function OptionRow({
       label={title}
       accessibilityHint={hint}
       aria-checked={isSelected}
-      isDisabled={isDisabled}
+      isDisabled={isDisabled || isLocked}
       onPress={onPress}
-      className="min-h-14 flex-row items-center gap-3.5 border-b border-rule py-3"
+      className={mergeClasses(
+        'min-h-14 flex-row items-center gap-3.5 border-b border-rule py-3',
+        isLocked && 'opacity-100',
+      )}
     >
       {left}
       <View className="flex-1 gap-0.5">

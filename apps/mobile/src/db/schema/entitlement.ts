@@ -8,6 +8,8 @@ export const entitlementSchema = v.object({
   productId: v.nullable(v.string()),
   expiresAt: v.nullable(timestampSchema),
   renews: v.boolean(),
+  isTrialAvailable: v.boolean(),
+  firstEntitledAt: v.nullish(timestampSchema),
 });
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 

@@ -1,0 +1,1 @@
+export const DEMO_MEDIA: Record<string, { video: number; poster: number }> = {};

@@ -1,0 +1,1 @@
+export { NotificationPromptScreen as default } from '@/features/onboarding/notification-prompt-screen';
