@@ -56,21 +56,18 @@ export function TargetChanges({ previousTarget, input }: TargetUpdate): ReactNod
       <Section title={t('result.why')} className="gap-2">
         <Text variant="secondary">{t('result.reason', { weight: formatWeight(input.weightKg) })}</Text>
         <View>
-          <ValueRow label={t('result.basal')} value={formatKcal(basalKcal)} />
-          <ValueRow
-            label={t('result.activity', { sessionCount: input.sessionsPerWeek })}
-            value={formatSignedKcal(activityKcal)}
-          />
+          <ValueRow label={t('nutrition:explanation.basal')} value={formatKcal(basalKcal)} />
+          <ValueRow label={t('nutrition:explanation.activity')} value={formatSignedKcal(activityKcal)} />
           <ValueRow label={t(`common:focus.${input.focus}`)} value={formatSignedKcal(adjustmentKcal)} />
         </View>
         {deficitLimit && (
           <Text variant="secondary" tone="warning">
-            {t(`result.deficitLimit.${deficitLimit}`)}
+            {t(`nutrition:explanation.${deficitLimit}`)}
           </Text>
         )}
         <Text variant="hint">
           {areMacrosScaled
-            ? t('result.scaledMacros')
+            ? t('nutrition:explanation.macrosScaled')
             : t('result.macros', {
                 protein: formatNumber(PROTEIN_GRAMS_PER_KG),
                 fat: formatNumber(FAT_GRAMS_PER_KG, 1),
