@@ -74,11 +74,8 @@ def test_unreadable_photo_is_rejected_with_its_reason(model, transform, expected
     assert (analysis.status, analysis.breadth_ratio) == (expected_status, None)
 
 
-def test_turned_shoulders_are_rejected(pose):
-    turned_world_points = pose.world_points @ np.array([[0.8, 0, 0.6], [0, 1, 0], [-0.6, 0, 0.8]])
-
-    with pytest.raises(PoseRejectedError, match="turned"):
-        measure_breadth_ratio(replace(pose, world_points=turned_world_points))
+def test_figure_turned_by_50_degrees_is_rejected(model):
+    assert analyze_image(model, open_render("male-turned")).status == "turned"
 
 
 def test_arms_against_the_body_are_rejected(pose):
