@@ -1,0 +1,1 @@
+export { PlanPreviewScreen as default } from '@/features/plan/plan-preview-screen';
