@@ -9,9 +9,9 @@ import { sessionLogs, setLogs } from '@/db/schema/sessions';
 import { trainingCheckpoints } from '@/db/schema/training';
 import { deleteRows, updateRow, writeRows } from '@/db/writes';
 import { readAchievementHistory } from '@/features/achievements/achievement-history';
+import { createPlan } from '@/testing/plan-fixtures';
 import { createFoodEntry, createSessionRows } from '@/testing/sync-rows';
 import { createTestDatabase } from '@/testing/test-database';
-import { createTrainingPlan } from '@/testing/training-plans';
 
 import { readDaySummaries } from './day-summaries';
 import { readExerciseResults } from './exercise-results';
@@ -20,7 +20,7 @@ import { readTrainingStats } from './training-stats';
 import { readWeeklyVolume } from './weekly-volume';
 
 const START_DATE = '2027-01-04';
-const plan = createTrainingPlan(START_DATE);
+const plan = createPlan({ startDate: START_DATE, weeks: 3 });
 
 let database: Database;
 
@@ -47,11 +47,11 @@ describe('readTrainingStats', () => {
   it('counts a log that arrives late for a day that the checkpoint covers', async () => {
     await writeSession('2027-01-04', [10]);
     await writeSession('2027-01-08', [10]);
-    expect((await readTrainingStats(database, '2027-01-10')).streak).toBe(1);
+    expect((await readTrainingStats(database, '2027-01-09')).streak).toBe(1);
 
     await writeSession('2027-01-06', [10]);
 
-    expect(await readTrainingStats(database, '2027-01-10')).toMatchObject({
+    expect(await readTrainingStats(database, '2027-01-09')).toMatchObject({
       streak: 3,
       totalXp: 180,
       level: 1,

@@ -6,9 +6,10 @@ import { readRows } from '@/db/reads';
 import { sessionLogs } from '@/db/schema/sessions';
 import { sessionProgresses } from '@/db/schema/training';
 import type { SqlDriver } from '@/db/sql-driver';
+import { createPlan } from '@/testing/plan-fixtures';
+import { logSets, startPlannedSession } from '@/testing/session-fixtures';
 import { createSqlJsDriver } from '@/testing/sql-js-driver';
 import { createTestDatabase } from '@/testing/test-database';
-import { createTrainingPlan, logSets, startPlannedSession } from '@/testing/training-plans';
 
 import { readDaySummaries } from './day-summaries';
 import {
@@ -47,7 +48,7 @@ async function playSession(planDate: string, setCount: number): Promise<string> 
 beforeEach(async () => {
   driver = await createSqlJsDriver();
   database = await createTestDatabase(driver);
-  await storePlans(database, [createTrainingPlan(MONDAY)]);
+  await storePlans(database, [createPlan({ startDate: MONDAY })]);
   jest.useFakeTimers();
   setLocalTime(MONDAY, '18:00');
 });
