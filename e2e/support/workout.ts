@@ -1,3 +1,6 @@
+import { toLocalDate } from '@aplomb/core';
+
+import type { SeededAccount } from '../../dev/seed/seed-account';
 import { expect, type App } from './app';
 
 /** The counter in the player's header, for example "3/12 sets". */
@@ -34,4 +37,11 @@ export async function playWorkout(app: App): Promise<number> {
   await app.pressButton('session:finish.confirm');
   await app.expectText('session:summary.done');
   return plannedCount;
+}
+
+/** Opens the player on the session that the account's plan has today. */
+export async function startTodaysSession(app: App, { plan }: SeededAccount): Promise<void> {
+  const planDay = plan?.days.find(({ date }) => date === toLocalDate(Date.now()));
+  await app.page.goto(`/plan-days/${planDay?.id}`);
+  await app.pressButton('plan:day.action.start');
 }
