@@ -1,12 +1,20 @@
 import { expect, test } from '../support/app';
 import { goToNextSet, logSets, playWorkout, startTodaysSession } from '../support/workout';
 
-test('a workout with a swap survives a relaunch and reaches the server once', async ({ app, page, database }) => {
+test('a workout with a swap survives a relaunch and reaches the server once', async ({
+  app,
+  page,
+  database,
+}) => {
   const account = await app.signIn('paid', { historyWeeks: 0 });
   await startTodaysSession(app, account);
   await goToNextSet(app);
   await app.pressButton('session:swap.open');
-  await page.getByRole('dialog').getByRole('button', { name: app.t('session:swap.easier') }).first().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: app.t('session:swap.easier') })
+    .first()
+    .click();
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await app.getControl('button', 'session:set.log').dblclick({ delay: 60 });

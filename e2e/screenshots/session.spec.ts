@@ -22,7 +22,14 @@ function startSessionWithHolds(account: SeededAccount): Promise<void> {
     startedAt,
     isExtra: false,
     xpEarned: 0,
-    prescription: { id: 'holds', nameKey: 'upperBodyA', format: 'sets' as const, estimatedMinutes: 20, items, warmUpItems: [] },
+    prescription: {
+      id: 'holds',
+      nameKey: 'upperBodyA',
+      format: 'sets' as const,
+      estimatedMinutes: 20,
+      items,
+      warmUpItems: [],
+    },
   };
   return pushChanges(account, [{ table: 'sessionLogs', row }]);
 }

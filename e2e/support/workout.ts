@@ -14,7 +14,9 @@ async function readSetCounts(app: App): Promise<{ loggedCount: number; plannedCo
 /** In the open player, skips any warm-up or rest and waits for the next set. */
 export async function goToNextSet(app: App): Promise<void> {
   const logButton = app.getControl('button', 'session:set.log');
-  const skipButton = app.getControl('button', 'session:warmUp.skip').or(app.getControl('button', 'session:rest.skip'));
+  const skipButton = app
+    .getControl('button', 'session:warmUp.skip')
+    .or(app.getControl('button', 'session:rest.skip'));
   await expect(logButton.or(skipButton)).toBeVisible();
   if (await skipButton.isVisible()) await skipButton.click();
   await expect(logButton).toBeVisible();

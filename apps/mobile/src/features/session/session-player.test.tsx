@@ -18,7 +18,9 @@ import { TAP_GUARD_MS } from './tap-guard';
 import { REST_NOTIFICATION_ID } from './use-rest-notification';
 
 const TODAY = '2027-01-11';
-const HOLD_TEMPLATE = createTemplate({ items: [{ exerciseId: 'plank', sets: 2, targetSeconds: 30, restSec: 60 }] });
+const HOLD_TEMPLATE = createTemplate({
+  items: [{ exerciseId: 'plank', sets: 2, targetSeconds: 30, restSec: 60 }],
+});
 
 /** Opens the player, offline, on today's session of four exercises with three sets each. */
 function renderPlayer({ loggedSetCount = 0, template = createTemplate(), isExpired = false } = {}) {
@@ -115,7 +117,9 @@ describe('a set', () => {
     const labels = (await screen.findAllByRole('button', { name: /, (Easier|Same level|Harder), / })).map(
       (option) => option.props.accessibilityLabel,
     );
-    const listed = EXERCISES.filter(({ id }) => labels.some((label) => label.startsWith(`${getExerciseText(id, 'en').name},`)));
+    const listed = EXERCISES.filter(({ id }) =>
+      labels.some((label) => label.startsWith(`${getExerciseText(id, 'en').name},`)),
+    );
     expect(new Set(listed.map(({ pattern }) => pattern))).toEqual(new Set(['pull']));
     expect(new Set(listed.flatMap(({ equipment }) => equipment))).toEqual(new Set(['floor', 'bar']));
 
@@ -146,8 +150,13 @@ describe('a set', () => {
     await renderPlayer();
     await screen.findByRole('button', { name: 'Log set' });
 
-    expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ interruptionMode: 'mixWithOthers' }));
-    expect(jest.mocked(useVideoPlayer).mock.results.at(-1)?.value).toMatchObject({ muted: true, audioMixingMode: 'mixWithOthers' });
+    expect(setAudioModeAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ interruptionMode: 'mixWithOthers' }),
+    );
+    expect(jest.mocked(useVideoPlayer).mock.results.at(-1)?.value).toMatchObject({
+      muted: true,
+      audioMixingMode: 'mixWithOthers',
+    });
   });
 });
 
@@ -175,12 +184,15 @@ describe('a rest', () => {
     await renderPlayer({ loggedSetCount: 1 });
     const timer = await screen.findByRole('timer');
     await advanceTime(5000);
-    const listHostElements = (root: typeof timer) => root.findAll((element) => typeof element.type === 'string');
+    const listHostElements = (root: typeof timer) =>
+      root.findAll((element) => typeof element.type === 'string');
     const previousProps = new Map(listHostElements(screen.root).map((element) => [element, element.props]));
 
     await advanceTime(1000);
 
-    const renderedElements = listHostElements(screen.root).filter((element) => previousProps.get(element) !== element.props);
+    const renderedElements = listHostElements(screen.root).filter(
+      (element) => previousProps.get(element) !== element.props,
+    );
     const timerElements = listHostElements(timer);
     expect(within(timer).getByText('1:24')).toBeOnTheScreen();
     expect(renderedElements.filter((element) => !timerElements.includes(element))).toHaveLength(0);
@@ -192,9 +204,9 @@ describe('a rest', () => {
     await pressButton('+15 s');
 
     await waitFor(() =>
-      expect(services.notifier.listScheduled().filter(({ id }) => id === REST_NOTIFICATION_ID)).toMatchObject([
-        { timestamp: new Date(2027, 0, 11, 9, 1, 46).getTime(), body: 'Up next: Push-up, 10\u00a0reps' },
-      ]),
+      expect(services.notifier.listScheduled().filter(({ id }) => id === REST_NOTIFICATION_ID)).toMatchObject(
+        [{ timestamp: new Date(2027, 0, 11, 9, 1, 46).getTime(), body: 'Up next: Push-up, 10\u00a0reps' }],
+      ),
     );
   });
 
@@ -202,7 +214,9 @@ describe('a rest', () => {
     const { services } = await renderPlayer({ loggedSetCount: 1 });
     await pressButton('Skip rest');
     await pressButton('Log set');
-    await waitFor(async () => expect(await services.notifier.listScheduledIds()).toContain(REST_NOTIFICATION_ID));
+    await waitFor(async () =>
+      expect(await services.notifier.listScheduledIds()).toContain(REST_NOTIFICATION_ID),
+    );
 
     await pressButton('Finish now');
     await pressButton('Finish session');
@@ -232,7 +246,9 @@ describe('a session', () => {
     expect(await screen.findByText('+170')).toBeOnTheScreen();
     expect(await screen.findByText('Day one')).toBeOnTheScreen();
     expect(await readTrainingStats(database, TODAY)).toMatchObject({ totalXp: 170, streak: 1 });
-    expect(await readDaySummaries(database, { startDate: TODAY, endDate: TODAY, today: TODAY })).toMatchObject([{ status: 'done' }]);
+    expect(
+      await readDaySummaries(database, { startDate: TODAY, endDate: TODAY, today: TODAY }),
+    ).toMatchObject([{ status: 'done' }]);
   });
 
   it('says what finishing early earns', async () => {
