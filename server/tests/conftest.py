@@ -1,36 +1,16 @@
 """Fixtures on one migrated database per run, which is emptied before each test that uses `app`."""
 
-from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from uuid import UUID, uuid4
+from functools import partial
 
-import httpx
 import pytest
 from sqlalchemy import text
 
-from aplomb.accounts.service import find_or_create_user
-from aplomb.app import create_app
-from aplomb.auth.tokens import issue_token
-from aplomb.context import Services, get_app_context
-from aplomb.entitlements.service import grant_entitlement
-from aplomb.photos.storage import DirectoryPhotoStorage
-from aplomb_dev.apple import FakeAppleClient
+from aplomb.context import get_app_context
 from aplomb_dev.databases import create_temporary_database
 from aplomb_dev.processes import run_maildev
-from aplomb_dev.receipts import FakeReceiptVerifier
-from aplomb_dev.settings import DevSettings
-from tests.fakes import RecordingMailer
+from tests.apps import create_test_app, create_test_settings, sign_in
 from tests.helpers import create_client
-
-
-@dataclass(frozen=True)
-class Trainee:
-    """A signed-in user. `client` sends the bearer token."""
-
-    id: UUID
-    email: str
-    token: str
-    client: httpx.AsyncClient
 
 
 @pytest.fixture(scope="session")
@@ -47,24 +27,12 @@ def inbox(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def settings(database_url, tmp_path_factory):
-    return DevSettings(
-        database_url=database_url,
-        public_url="https://aplomb.example.com",
-        app_link_prefix="aplomb://",
-        photo_directory=tmp_path_factory.mktemp("photos"),
-        run_scheduled_jobs=False,
-    )
+    return create_test_settings(database_url, tmp_path_factory.mktemp("photos"))
 
 
 @pytest.fixture(scope="session")
 async def running_app(settings):
-    services = Services(
-        mailer=RecordingMailer(),
-        photo_storage=DirectoryPhotoStorage(settings.photo_directory),
-        apple_client=FakeAppleClient(),
-        receipt_verifier=FakeReceiptVerifier(),
-    )
-    app = create_app(settings, services)
+    app = create_test_app(settings)
     async with app.router.lifespan_context(app):
         await app.state.event_hub.is_listening.wait()
         yield app
@@ -105,16 +73,8 @@ def client(app):
 
 
 @pytest.fixture
-def create_trainee(app, context):
-    async def create(*, email=None, locale="en", entitled_until=None):
-        async with context.session_factory.begin() as session:
-            user = await find_or_create_user(session, email or f"{uuid4().hex}@example.com", locale)
-            token = issue_token(session, context.settings, user.id)
-            if entitled_until:
-                await grant_entitlement(session, user.id, entitled_until)
-        return Trainee(user.id, user.email, token, create_client(app, token))
-
-    return create
+def create_trainee(app):
+    return partial(sign_in, app)
 
 
 @pytest.fixture
