@@ -15,21 +15,33 @@ import { createSearchIndex, type SearchIndex } from './search-index';
 const foodIndexes: Partial<Record<Locale, SearchIndex<Food>>> = {};
 const recipeIndexes: Partial<Record<Locale, SearchIndex<Recipe>>> = {};
 
-export function searchFoods(query: string, locale: Locale): Food[] {
-  const index = (foodIndexes[locale] ??= createSearchIndex(
+function getFoodIndex(locale: Locale): SearchIndex<Food> {
+  return (foodIndexes[locale] ??= createSearchIndex(
     getFoods().map((food) => ({ item: food, ...getFoodText(food, locale), isStaple: food.isStaple })),
   ));
-  return index.search(query);
 }
 
-/** Matches a recipe's name and the names of its ingredients. */
-export function searchRecipes(query: string, locale: Locale): Recipe[] {
-  const index = (recipeIndexes[locale] ??= createSearchIndex(
+function getRecipeIndex(locale: Locale): SearchIndex<Recipe> {
+  return (recipeIndexes[locale] ??= createSearchIndex(
     getRecipes().map((recipe) => ({
       item: recipe,
       name: getRecipeText(recipe, locale).name,
       synonyms: recipe.ingredients.map(({ foodId }) => getFoodText(getFood(foodId), locale).name),
     })),
   ));
-  return index.search(query);
+}
+
+/** Builds the indexes ahead of the first keystroke. */
+export function prepareCatalogSearch(locale: Locale): void {
+  getFoodIndex(locale);
+  getRecipeIndex(locale);
+}
+
+export function searchFoods(query: string, locale: Locale): Food[] {
+  return getFoodIndex(locale).search(query);
+}
+
+/** Matches a recipe's name and the names of its ingredients. */
+export function searchRecipes(query: string, locale: Locale): Recipe[] {
+  return getRecipeIndex(locale).search(query);
 }

@@ -1,6 +1,12 @@
 import { getFoods } from '@aplomb/catalog';
-import { createSearchIndex, fitsRestrictions, searchFoods, searchRecipes } from '@aplomb/core';
-import { useMemo } from 'react';
+import {
+  createSearchIndex,
+  fitsRestrictions,
+  prepareCatalogSearch,
+  searchFoods,
+  searchRecipes,
+} from '@aplomb/core';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CustomFood, FoodEntry } from '@/db/schema/nutrition';
@@ -15,6 +21,7 @@ import {
 } from './use-food-descriptions';
 
 const MAX_RECIPE_RESULT_COUNT = 5;
+const INDEXING_DELAY_MS = 350;
 
 export interface FoodChoice {
   food: FoodDescription;
@@ -48,6 +55,12 @@ export function useFoodList(query: string, { recentEntries, customFoods }: UserF
     () => createSearchIndex(activeFoods.map((item) => ({ item, name: item.name }))),
     [activeFoods],
   );
+
+  useEffect(() => {
+    // Indexing waits for the screen's opening animation.
+    const timer = setTimeout(() => prepareCatalogSearch(locale), INDEXING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [locale]);
 
   if (query.trim() === '') {
     const recentChoices = recentEntries.flatMap((entry) => {
