@@ -1,9 +1,13 @@
 import { usePlanRestart } from '@/features/onboarding/use-plan-restart';
 import { useBillingMaintenance } from '@/features/paywall/use-billing-maintenance';
+import { useReminderMaintenance } from '@/features/reminders/use-reminder-maintenance';
 import { useSessionMaintenance } from '@/features/session/use-session-maintenance';
+import { useAccountMaintenance } from '@/features/settings/use-account-maintenance';
 
 /** Runs each feature's background work. It is a component of its own so that their queries re-render no screen. */
 export function Maintenance(): null {
+  useAccountMaintenance();
+  useReminderMaintenance();
   useBillingMaintenance();
   usePlanRestart();
   useSessionMaintenance();
