@@ -7,6 +7,7 @@ import { createFakeFileExporter } from './file-exporter';
 import { createFakeNotifier, type FakeNotifier } from './notifier';
 import { createFakePhotoStore } from './photo-store';
 import { createFakePhotoUploader } from './photo-uploader';
+import { createFakeTextSharer } from './text-sharer';
 import { createFakeTokenStore } from './token-store';
 
 export interface FakeServices extends Services {
@@ -23,6 +24,7 @@ export function createFakeServices(apiUrl: string): FakeServices {
     appleSignIn: createFakeAppleSignIn(apiUrl),
     billing: createFakeBilling(tokenStore, () => getResponseData(api.GET('/products'))),
     fileExporter: createFakeFileExporter(),
+    textSharer: createFakeTextSharer(),
     notifier: createFakeNotifier(),
     photoStore: createFakePhotoStore(),
     photoUploader: createFakePhotoUploader(),

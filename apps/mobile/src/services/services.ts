@@ -6,6 +6,7 @@ import type { FileExporter } from './file-exporter';
 import type { Notifier } from './notifier';
 import type { PhotoStore } from './photo-store';
 import type { PhotoUploader } from './photo-uploader';
+import type { TextSharer } from './text-sharer';
 import type { TokenStore } from './token-store';
 
 /** Everything that an entry point hands to the app. */
@@ -15,6 +16,7 @@ export interface Services {
   appleSignIn: AppleSignIn;
   billing: Billing;
   fileExporter: FileExporter;
+  textSharer: TextSharer;
   notifier: Notifier;
   photoStore: PhotoStore;
   photoUploader: PhotoUploader;

@@ -1,3 +1,4 @@
+import { useNutritionMaintenance } from '@/features/nutrition/use-nutrition-maintenance';
 import { usePlanRestart } from '@/features/onboarding/use-plan-restart';
 import { useBillingMaintenance } from '@/features/paywall/use-billing-maintenance';
 import { useReminderMaintenance } from '@/features/reminders/use-reminder-maintenance';
@@ -11,5 +12,6 @@ export function Maintenance(): null {
   useBillingMaintenance();
   usePlanRestart();
   useSessionMaintenance();
+  useNutritionMaintenance();
   return null;
 }

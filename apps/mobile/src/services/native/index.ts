@@ -6,6 +6,7 @@ import { createNativeFileExporter } from './file-exporter';
 import { createNativeNotifier } from './notifier';
 import { createNativePhotoStore } from './photo-store';
 import { createNativePhotoUploader } from './photo-uploader';
+import { createNativeTextSharer } from './text-sharer';
 import { createNativeTokenStore } from './token-store';
 
 export function createNativeServices(): Services {
@@ -18,6 +19,7 @@ export function createNativeServices(): Services {
     appleSignIn: createNativeAppleSignIn(),
     billing: createNativeBilling(apiUrl, tokenStore),
     fileExporter: createNativeFileExporter(),
+    textSharer: createNativeTextSharer(),
     notifier: createNativeNotifier(),
     photoStore: createNativePhotoStore(),
     photoUploader: createNativePhotoUploader(),
