@@ -88,11 +88,9 @@ interface ProfileFieldsProps {
   form: ProfileForm;
   /** False once body weight comes from check-ins. */
   isStartWeightEditable: boolean;
-  /** Shown under the weights. */
-  advice?: ReactNode;
 }
 
-export function BodyFields({ form, isStartWeightEditable, advice }: ProfileFieldsProps): ReactNode {
+export function BodyFields({ form, isStartWeightEditable }: ProfileFieldsProps): ReactNode {
   const { t } = useTranslation('onboarding');
   const { units } = useFormat();
   return (
@@ -118,7 +116,6 @@ export function BodyFields({ form, isStartWeightEditable, advice }: ProfileField
           className="flex-1"
         />
       </View>
-      {advice}
     </View>
   );
 }

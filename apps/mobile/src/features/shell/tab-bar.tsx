@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { ResumeSessionBar } from '@/features/session/resume-session-bar';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.home', icon: House },
@@ -22,6 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const activeRouteName = state.routes[state.index]?.name;
   return (
     <View>
+      {activeRouteName !== 'index' && <ResumeSessionBar />}
       <View
         role="tablist"
         className="flex-row border-t border-rule bg-card"

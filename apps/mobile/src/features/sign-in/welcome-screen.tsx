@@ -5,6 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AthleteStill } from '@/components/ui/athlete-still';
 import { Button } from '@/components/ui/button';
 import { Logo } from '@/components/ui/logo';
 import { Notice } from '@/components/ui/notice';
@@ -68,8 +69,9 @@ function SignInButtons(): ReactNode {
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation('signIn');
   return (
-    <Screen header={<WelcomeHeader />} footer={<SignInButtons />} contentClassName="justify-end gap-3 pb-4">
-      <Text variant="hero" role="heading">
+    <Screen header={<WelcomeHeader />} footer={<SignInButtons />} contentClassName="gap-3 pb-4">
+      <AthleteStill name="welcome" className="min-h-24 grow" />
+      <Text variant="hero" role="heading" className="leading-[54px]">
         {t('welcome.headline')}
       </Text>
       <View className="gap-2">

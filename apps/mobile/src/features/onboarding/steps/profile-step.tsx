@@ -7,6 +7,7 @@ import { useUpdatePreferences } from '@/hooks/use-preferences';
 import { createFormatter } from '@/i18n/formatter';
 import { useFormat } from '@/i18n/use-format';
 import { useOnboardingDraft } from '../draft-store';
+import { LiveTargetAdvice } from '../live-target-advice';
 import { BodyFields } from '../profile-fields';
 import { goToNextStep, StepFrame } from '../step-frame';
 import { useDraftProfileForm } from '../use-draft-profile-form';
@@ -41,6 +42,7 @@ export function ProfileStep(): ReactNode {
         onChange={changeUnits}
       />
       <BodyFields form={form} isStartWeightEditable={!isRegeneration} />
+      <LiveTargetAdvice form={form} />
     </StepFrame>
   );
 }

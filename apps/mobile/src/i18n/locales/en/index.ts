@@ -1,6 +1,5 @@
 import achievements from './achievements.json';
 import activity from './activity.json';
-import charts from './charts.json';
 import checkIn from './check-in.json';
 import common from './common.json';
 import exercises from './exercises.json';
@@ -22,7 +21,6 @@ import sync from './sync.json';
 export const en = {
   achievements,
   activity,
-  charts,
   checkIn,
   common,
   exercises,
