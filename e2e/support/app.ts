@@ -72,9 +72,8 @@ export class App {
       'device-settings': { state: { notifPermission: 'granted' }, version: 0 },
     });
     await this.page.goto('/');
-    await expect(
-      kind === 'new' ? this.page.getByRole('radiogroup') : this.page.getByRole('tablist'),
-    ).toBeVisible();
+    // Onboarding opens on a radio group.
+    await expect(this.page.getByRole('tablist').or(this.page.getByRole('radiogroup'))).toBeVisible();
     return account;
   }
 

@@ -1,45 +1,41 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { readProfile } from '@/db/account';
+import { readActivePlan } from '@/db/plans';
 import { createPlan } from '@/testing/plan-fixtures';
 import { renderApp } from '@/testing/render-app';
-
-const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTimeAsync });
-
-async function choose(role: 'button' | 'radio' | 'checkbox', ...names: (string | RegExp)[]) {
-  for (const name of names) await user.press(await screen.findByRole(role, { name }));
-}
+import { press, user } from '@/testing/user';
 
 async function answerUpToWeekdays(sessionCount = 3) {
-  await choose('radio', 'Muscle mass');
-  await choose('button', 'Continue');
-  await choose('radio', `${sessionCount} sessions a week`);
-  await choose('button', 'Continue', 'Continue');
-  await choose('checkbox', 'Monday', 'Wednesday', 'Friday');
+  await press('radio', 'Muscle mass');
+  await press('button', 'Continue');
+  await press('radio', `${sessionCount} sessions a week`);
+  await press('button', 'Continue', 'Continue');
+  await press('checkbox', 'Monday', 'Wednesday', 'Friday');
 }
 
 async function answerUpToProfile() {
   await answerUpToWeekdays();
-  await choose('button', 'Continue', 'Continue');
+  await press('button', 'Continue', 'Continue');
 }
 
 async function fillProfile(values: Record<string, string> = {}) {
-  await choose('radio', 'Male');
+  await press('radio', 'Male');
   const fields = { Age: '30', Height: '180', Weight: '80', 'Target weight': '84', ...values };
   for (const [label, text] of Object.entries(fields)) await user.paste(screen.getByLabelText(label), text);
-  await choose('button', 'Continue');
+  await press('button', 'Continue');
 }
 
 async function submitPlan() {
-  await choose('button', 'Continue');
-  await choose('checkbox', /not medical advice/);
-  await choose('button', 'Build my plan');
+  await press('button', 'Continue');
+  await press('checkbox', /not medical advice/);
+  await press('button', 'Build my plan');
 }
 
 it('acceptance check 2: five sessions on three weekdays block Continue with an explanation', async () => {
   await renderApp({ account: 'new' });
   await answerUpToWeekdays(5);
 
-  await choose('button', 'Continue');
+  await press('button', 'Continue');
 
   expect(screen.getByText(/5 sessions a week need 5 days. Tick 2 more days/)).toBeOnTheScreen();
   expect(screen.getByText('Which days are you free?')).toBeOnTheScreen();
@@ -49,7 +45,7 @@ it('keeps the answers when going back', async () => {
   await renderApp({ account: 'new' });
   await answerUpToWeekdays();
 
-  await choose('button', 'Back', 'Back', 'Back');
+  await press('button', 'Back', 'Back', 'Back');
 
   expect(screen.getByRole('radio', { name: 'Muscle mass' })).toBeChecked();
 });
@@ -70,7 +66,7 @@ it('converts typed measurements when the units change', async () => {
   await answerUpToProfile();
   await user.paste(screen.getByLabelText('Weight'), '80');
 
-  await choose('radio', 'lb · ft');
+  await press('radio', 'lb · ft');
 
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('176.4');
 });
@@ -96,7 +92,7 @@ it('does not generate a plan before the disclaimer is acknowledged', async () =>
   await answerUpToProfile();
   await fillProfile();
 
-  await choose('button', 'Continue');
+  await press('button', 'Continue');
 
   expect(await screen.findByRole('button', { name: 'Build my plan' })).toBeDisabled();
 });
@@ -127,7 +123,7 @@ it('retries a failed request with the same plan id', async () => {
   await fillProfile();
   await submitPlan();
 
-  await choose('button', 'Retry');
+  await press('button', 'Retry');
 
   await waitFor(() => expect(createPlanRoute).toHaveBeenCalledTimes(2));
   expect(createPlanRoute.mock.calls[1][0].id).toBe(createPlanRoute.mock.calls[0][0].id);
@@ -140,7 +136,33 @@ it('continues to onboarding after the notification permission is denied', async 
   });
   services.notifier.requestPermission = async () => 'denied';
 
-  await choose('button', 'Continue');
+  await press('button', 'Continue');
 
   expect(await screen.findByText('What’s your goal?')).toBeOnTheScreen();
+});
+
+describe('regeneration', () => {
+  async function reachSummary() {
+    await press('button', /Regenerate plan/, ...Array(7).fill('Continue'));
+    await press('button', 'Regenerate my plan');
+  }
+
+  it('keeps the old plan active when the phone is offline', async () => {
+    const plan = createPlan({ startDate: '2027-01-04' });
+    const { database } = await renderApp({ url: '/plan', plan });
+    await reachSummary();
+
+    await press('button', 'Replace plan');
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+    expect((await readActivePlan(database))?.id).toBe(plan.id);
+  });
+
+  it('reopens onboarding with the answers of the active plan', async () => {
+    await renderApp({ url: '/plan' });
+
+    await press('button', /Regenerate plan/);
+
+    expect(await screen.findByRole('radio', { name: 'Definition' })).toBeChecked();
+  });
 });
