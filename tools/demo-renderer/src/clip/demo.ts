@@ -16,6 +16,8 @@ export interface Keyframe extends PoseLayer {
 export interface Demo {
   camera: ViewAngles;
   props?: Shape[];
+  /** Tints the muscles of this side only, except those of the core. */
+  workingSide?: 'left' | 'right';
   start: Keyframe;
   /** Keyframes between `start` and `end`. */
   steps?: Keyframe[];
@@ -23,10 +25,9 @@ export interface Demo {
   /**
    * - `reverse` (default) plays the keyframes forwards, then backwards.
    * - `alternate` does that on one side of the body, then on the other.
-   * - `cycle` goes from `end` straight on to `start`.
    * - `restart` cuts from `end` to `start`, which must look the same, as after a full circle.
    */
-  loop?: 'reverse' | 'alternate' | 'cycle' | 'restart';
+  loop?: 'reverse' | 'alternate' | 'restart';
   /** Index of the keyframe that the poster shows and the clip opens on; `end` by default. */
   poster?: number;
 }

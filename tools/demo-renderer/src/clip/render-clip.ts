@@ -13,6 +13,7 @@ export interface RenderedFrames {
 
 const CLIP_SIZE = { width: 720, height: 540 };
 const PREVIEW_QUALITY = 0.3;
+const PREVIEW_CHECK_INTERVAL = 4;
 const STILL_QUALITY = 5;
 // Shadows cost more than everything else together, so they are interpolated in between.
 const LIGHTING_INTERVAL = 3;
@@ -31,7 +32,7 @@ const collectViolations = (frames: StagedFrame[]) =>
 /** Every frame of the loop, starting with the poster. A pose that recurs is rendered once. */
 export function renderClip(athlete: Athlete, muscles: WorkedMuscles, demo: Demo): RenderedFrames {
   const timeline = createTimeline(demo);
-  const frames = stageFrames(athlete, muscles, demo.props ?? [], timeline.poses);
+  const frames = stageFrames(athlete, muscles, demo, timeline.poses);
   const renderer = createRenderer(demo, frames, CLIP_SIZE, 1);
   const lightings = new Map<number, SceneLighting>();
   const getLighting = (index: number) => {
@@ -48,7 +49,7 @@ export function renderClip(athlete: Athlete, muscles: WorkedMuscles, demo: Demo)
   return { images: timeline.frames.map((index) => images[index]), violations: collectViolations(frames) };
 }
 
-/** The start, middle and end of the movement, with the checks of those three frames. */
+/** The start, middle and end of the movement, with the checks of a sample of its frames. */
 export function renderPreview(
   athlete: Athlete,
   muscles: WorkedMuscles,
@@ -62,10 +63,16 @@ export function renderPreview(
     keyframeIndices.length > 2
       ? keyframeIndices[Math.floor(keyframeIndices.length / 2)]
       : Math.round((first + last) / 2);
-  const frames = stageFrames(athlete, muscles, demo.props ?? [], [poses[first], poses[middle], poses[last]]);
+  const otherPoses = poses.filter((_, index) => index >= first && index % PREVIEW_CHECK_INTERVAL === 0);
+  const frames = stageFrames(athlete, muscles, demo, [
+    poses[first],
+    poses[middle],
+    poses[last],
+    ...otherPoses,
+  ]);
   const renderer = createRenderer(demo, frames, size, PREVIEW_QUALITY);
   return {
-    images: frames.map(({ surfaces }) => renderer.renderImage(surfaces)),
+    images: frames.slice(0, 3).map(({ surfaces }) => renderer.renderImage(surfaces)),
     violations: collectViolations(frames),
   };
 }
@@ -73,7 +80,7 @@ export function renderPreview(
 /** The poster pose on a transparent square of `side` pixels. */
 export function renderStill(athlete: Athlete, muscles: WorkedMuscles, demo: Demo, side: number): RgbaImage {
   const { poses, frames } = createTimeline(demo);
-  const [{ surfaces }] = stageFrames(athlete, muscles, demo.props ?? [], [poses[frames[0]]]);
+  const [{ surfaces }] = stageFrames(athlete, muscles, demo, [poses[frames[0]]]);
   const positionArrays = surfaces.map((surface) => surface.positions);
   const camera = fitCamera(positionArrays, demo.camera, { width: side, height: side }, 0.005);
   return new SceneRenderer(camera, { quality: STILL_QUALITY }).renderImage(surfaces);

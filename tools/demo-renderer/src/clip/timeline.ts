@@ -48,7 +48,6 @@ export function easeProgress(time: number, startsMoving: boolean, endsMoving: bo
 
 /** The keyframes in the order in which their poses are listed. */
 function getPath(keyframes: SolvedKeyframe[], loop: Demo['loop']): SolvedKeyframe[] {
-  if (loop === 'cycle') return [...keyframes, { ...keyframes[0], pause: 0 }];
   if (loop !== 'alternate') return keyframes;
   const mirrored = keyframes.slice(1).map((keyframe) => ({ ...keyframe, pose: mirrorPose(keyframe.pose) }));
   const path = [...mirrored.reverse(), ...keyframes];
@@ -79,8 +78,8 @@ export function createTimeline(demo: Demo): Timeline {
   }
 
   const forwards = poses.map((_, index) => index);
-  const isOneWay = demo.loop === 'cycle' || demo.loop === 'restart';
-  const order = isOneWay ? forwards.slice(0, -1) : [...forwards, ...forwards.slice(1, -1).reverse()];
+  const order =
+    demo.loop === 'restart' ? forwards.slice(0, -1) : [...forwards, ...forwards.slice(1, -1).reverse()];
   const pauses = new Map(pathIndices.map((poseIndex, index) => [poseIndex, path[index].pause]));
   const frames = order.flatMap((index) =>
     Array<number>(1 + Math.round((pauses.get(index) ?? 0) * FRAME_RATE)).fill(index),

@@ -26,8 +26,8 @@ const TUCKED_LEVER: PoseLayer = {
 };
 
 const TUCK_FRONT_LEVER: Demo = {
-  camera: { yaw: 66, pitch: 8 },
-  props: createBar(LEVER_BAR_HEIGHT, 0.62),
+  camera: { yaw: 56, pitch: 8 },
+  props: createBar(LEVER_BAR_HEIGHT, 1.05),
   start: TUCKED_HANG,
   end: { ...HOLD, ...TUCKED_LEVER, seconds: 1.5 },
 };
@@ -53,20 +53,20 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
       pitch: -32,
       neck: 12,
       arms: { at: [0.2, 0.92, 0], grip: 'bar', thumb: [-0.3, 0.6, -0.6], wrist: -25, elbow: [0.4, -1, 0] },
-      legs: { at: [0.13, 0, 0.42] },
+      legs: { at: [0.13, 0, 0.3] },
     },
     steps: [
       {
-        ...anchorShoulders(0.92, 0.12, -0.14),
+        ...anchorShoulders(0.92, 0.16, -0.15),
         pitch: 4,
         spine: 12,
-        arms: { at: [0.24, 0.92, 0.04], thumb: [-1, 0.3, 0.2], wrist: 0, elbow: [0.7, -0.6, -0.8] },
+        arms: { at: [0.29, 0.92, 0.06], thumb: [-1, 0.3, 0.2], wrist: 0, elbow: [0.7, -0.6, -0.8] },
         seconds: 0.7,
         isWaypoint: true,
       },
     ],
     end: {
-      ...anchorShoulders(0.92, 0.26, 0.14),
+      ...anchorShoulders(0.92, 0.29, 0.13),
       pitch: 32,
       neck: -14,
       arms: { at: [0.27, 0.92, 0], thumb: [-0.2, 0, 1], wrist: 30, elbow: [0.2, 0, -1] },
@@ -91,13 +91,21 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
         isWaypoint: true,
       },
       {
-        ...anchorShoulders(BAR_HEIGHT, 0.24, 0.13),
+        ...anchorShoulders(BAR_HEIGHT, 0.16, -0.17),
+        pitch: 0,
+        spine: 12,
+        arms: { at: [0.29, BAR_HEIGHT, 0.04], thumb: [-1, 0.3, 0.2], wrist: 0, elbow: [0.7, -0.6, -0.8] },
+        seconds: 0.35,
+        isWaypoint: true,
+      },
+      {
+        ...anchorShoulders(BAR_HEIGHT, 0.3, 0.12),
         pitch: 32,
         spine: 14,
         neck: -14,
         arms: { at: [0.27, BAR_HEIGHT, 0], thumb: [-0.4, 0, 1], wrist: 30, elbow: [0.3, 0, -1] },
         legs: { aim: 24, flexion: 14 },
-        seconds: 0.65,
+        seconds: 0.35,
         isWaypoint: true,
       },
     ],
@@ -112,7 +120,7 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
       seconds: 0.65,
       pause: 0.3,
     },
-    poster: 2,
+    poster: 3,
   },
   'bar-muscle-up': {
     camera: { yaw: 62, pitch: 4 },
@@ -156,6 +164,7 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
     poster: 2,
   },
   'ring-tuck-front-lever': extendDemo(TUCK_FRONT_LEVER, {
+    camera: { yaw: 72, pitch: 8 },
     props: createRings(),
     start: { arms: { thumb: [-0.3, 0, -1], elbow: [0.4, -0.3, 1] } },
     end: { arms: { elbow: [0.3, -1, -0.4] } },

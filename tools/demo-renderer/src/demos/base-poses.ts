@@ -6,17 +6,26 @@ export const BAR_HEIGHT = 2.28;
 
 /** Timing of the last keyframe of a timed hold. */
 export const HOLD: Keyframe = { pause: 1.75 };
+export const STRETCH: Keyframe = { ...HOLD, seconds: 1.5 };
 
 export const STRAIGHT_LEGS: LegLayer = { raise: 0, spread: -2.5, flexion: 3, ankle: 50 };
 export const RELAXED_ARMS: ArmLayer = { aim: 0, spread: 10, flexion: 14 };
 export const ARMS_FORWARD: ArmLayer = { aim: 88, spread: 2, flexion: 8, pronation: 75 };
 
 export const HANDS_ON_HIPS: ArmLayer = {
-  at: [0.15, 1.02, 0.03],
+  at: [0.14, 1.03, 0.06],
   space: 'pelvis',
-  fingers: [-0.25, -0.6, 0.8],
-  palm: [-1, 0, -0.2],
+  fingers: [-0.5, -0.6, 0.6],
+  palm: [-0.8, 0, -0.6],
   elbow: [1, 0, -0.6],
+};
+
+export const PALMS_TOGETHER: ArmLayer = {
+  at: [0.002, 1.34, 0.28],
+  space: 'chest',
+  fingers: [0, 1, 0.3],
+  palm: [-1, 0, 0],
+  elbow: [0.7, -1, 0.2],
 };
 
 export const STANDING: PoseLayer = {
@@ -92,7 +101,7 @@ export const SUPINE: PoseLayer = {
   neck: -12,
   anchors: { seat: { y: -0.005, z: 0 } },
   arms: { aim: 79, spread: 14, flexion: 4, pronation: 85, wrist: 8, curl: 0 },
-  legs: { aim: 89, spread: -1, flexion: 3, ankle: 25 },
+  legs: { aim: 91, spread: -1, flexion: 3, ankle: 25 },
 };
 
 export const SEATED: PoseLayer = {
@@ -100,7 +109,7 @@ export const SEATED: PoseLayer = {
   pitch: -8,
   spine: 10,
   anchors: { seat: { y: 0, z: 0 } },
-  legs: { aim: 89, spread: -1.5, flexion: 4, ankle: 5 },
+  legs: { aim: 91, spread: -1.5, flexion: 4, ankle: 5 },
 };
 
 export const HANGING: PoseLayer = {

@@ -27,8 +27,15 @@ function stepUpWall(side: 'left' | 'right', handZ: number, shoulderZ: number): K
 
 export const HANDSTAND_DEMOS: Record<string, Demo> = {
   'pike-shoulder-tap': {
-    camera: { yaw: 56, pitch: 6 },
+    camera: { yaw: 66, pitch: 4 },
     start: mergeLayers(PIKE, { arms: { at: [0.2, 0, 0] }, legs: { at: [0.2, 0, -0.95], hip: 94 } }),
+    steps: [
+      {
+        leftArm: { at: [0.12, 0.2, -0.08], flexion: undefined, fingers: [-0.6, 0.2, 1] },
+        seconds: 0.35,
+        isWaypoint: true,
+      },
+    ],
     end: {
       leftArm: {
         at: [-0.13, 1.37, 0.13],
@@ -38,7 +45,7 @@ export const HANDSTAND_DEMOS: Record<string, Demo> = {
         palm: [0, 0, -1],
         elbow: [0.3, -1, 0.8],
       },
-      seconds: 0.75,
+      seconds: 0.45,
       pause: 0.15,
     },
     loop: 'alternate',
@@ -105,9 +112,9 @@ export const HANDSTAND_DEMOS: Record<string, Demo> = {
     camera: { yaw: 66, pitch: 5 },
     start: mergeLayers(HANDSTAND, {
       near: [0, 0.95, -0.3],
-      pitch: 146,
+      pitch: 143,
       anchors: { shoulders: { z: -0.04 } },
-      leftLeg: { at: [0.1, 0, -0.62], pitch: 50 },
+      leftLeg: { at: [0.1, 0, -0.55], pitch: 55 },
       rightLeg: { raise: 15 },
     }),
     steps: [

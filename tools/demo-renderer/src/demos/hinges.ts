@@ -10,7 +10,14 @@ const GLUTE_BRIDGE: Demo = {
     anchors: { upperBack: { y: 0, z: -0.42 }, seat: { y: 0 } },
     legs: { at: [0.13, 0, 0.54] },
   }),
-  end: { pitch: -118, neck: 30, anchors: { upperBack: { y: 0, z: -0.42 } }, legs: { hip: 3 }, pause: 0.5 },
+  end: {
+    pitch: -118,
+    neck: 45,
+    anchors: { upperBack: { y: 0, z: -0.42 } },
+    arms: { aim: 84 },
+    leftLeg: { hip: 3 },
+    pause: 0.5,
+  },
 };
 
 const HIP_THRUST: Demo = {
@@ -22,10 +29,22 @@ const HIP_THRUST: Demo = {
     solve: ['pitch'],
     neck: 12,
     anchors: { upperBack: { y: 0.385, z: -0.35 }, seat: { y: 0.07 } },
-    arms: { ...HANDS_ON_HIPS, at: [0.13, 1, 0.09], elbow: [1, 0, 0.1] },
+    arms: {
+      ...HANDS_ON_HIPS,
+      at: [0.12, 1.02, 0.105],
+      fingers: [-0.6, -0.8, 0.15],
+      palm: [-0.4, 0, -1],
+      elbow: [1, 0, 0],
+    },
     legs: { at: [0.15, 0, 0.56], yaw: 8 },
   },
-  end: { pitch: -90, neck: 30, anchors: { upperBack: { y: 0.4, z: -0.42 } }, legs: { hip: 3 }, pause: 0.5 },
+  end: {
+    pitch: -90,
+    neck: 30,
+    anchors: { upperBack: { y: 0.4, z: -0.42 } },
+    leftLeg: { hip: 3 },
+    pause: 0.5,
+  },
 };
 
 export const HINGE_DEMOS: Record<string, Demo> = {
@@ -48,10 +67,12 @@ export const HINGE_DEMOS: Record<string, Demo> = {
     },
   },
   'single-leg-glute-bridge': extendDemo(GLUTE_BRIDGE, {
+    workingSide: 'left',
     start: { rightLeg: { aim: 138, ankle: 15 } },
     end: { rightLeg: { aim: 119 } },
   }),
   'single-leg-deadlift': {
+    workingSide: 'left',
     camera: { yaw: 104, pitch: 7 },
     start: mergeLayers(STANDING, {
       anchors: { centerOfMass: { x: 0.06, z: 0.04 } },
@@ -68,6 +89,7 @@ export const HINGE_DEMOS: Record<string, Demo> = {
     },
   },
   'single-leg-hip-thrust': extendDemo(HIP_THRUST, {
+    workingSide: 'left',
     start: { leftLeg: { at: [0.1, 0, 0.56] }, rightLeg: { raise: 105, flexion: 90, ankle: 10 } },
     end: { rightLeg: { raise: 80 } },
   }),

@@ -15,14 +15,14 @@ const HANGING_LEG_RAISE: Demo = {
 export const LEG_RAISE_DEMOS: Record<string, Demo> = {
   'hollow-hold': {
     camera: CAMERA,
-    start: mergeLayers(SUPINE, { arms: { raise: 174, spread: 8, curl: 0 }, legs: { spread: -2.5 } }),
+    start: mergeLayers(SUPINE, { arms: { raise: 174, spread: 8, curl: 0.15 }, legs: { spread: -2.5 } }),
     end: {
       ...HOLD,
-      pitch: -100,
-      spine: 36,
-      neck: 12,
-      anchors: { seat: { y: 0.01, z: 0 } },
-      arms: { raise: 166 },
+      pitch: -98,
+      spine: 28,
+      neck: 26,
+      anchors: { seat: { y: 0.022, z: 0 } },
+      arms: { raise: 170, spread: 14 },
       legs: { aim: 110, ankle: 50 },
     },
   },

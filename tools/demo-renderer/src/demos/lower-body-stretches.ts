@@ -1,12 +1,11 @@
 import type { Demo } from '../clip/demo';
 import { mergeLayers } from '../pose/layers';
 import { createWall } from '../props/props';
-import { HANDS_ON_HIPS, HANDS_ON_WALL, HOLD, SEATED, SUPINE } from './base-poses';
+import { HANDS_ON_HIPS, HANDS_ON_WALL, PALMS_TOGETHER, SEATED, STRETCH, SUPINE } from './base-poses';
 import { SQUAT } from './squats';
 
-const STRETCH = { ...HOLD, seconds: 1.5 };
-
 const HIP_FLEXOR_STRETCH: Demo = {
+  workingSide: 'left',
   camera: { yaw: 70, pitch: 8 },
   start: {
     near: [0, 0.47, 0],
@@ -25,16 +24,17 @@ const BUTTERFLY_STRETCH: Demo = {
     pitch: 2,
     spine: 14,
     neck: -8,
-    arms: { at: [0.08, 0.14, 0.3], grip: 'bar', thumb: [-0.3, 0, 1], elbow: [1, 0, -0.6] },
-    legs: { aim: 130, spread: 40, rotation: 40, flexion: 138, ankle: 15 },
+    arms: { at: [0.13, 0.12, 0.33], grip: 'bar', thumb: [-0.3, 0, 1], elbow: [1, 0, -0.6] },
+    legs: { aim: 141, spread: 45, rotation: 32, flexion: 135, ankle: 10 },
   }),
-  end: { ...STRETCH, pitch: 18, neck: -14, legs: { aim: 103, spread: 52, rotation: 76, flexion: 142 } },
+  end: { ...STRETCH, pitch: 18, neck: -14, legs: { aim: 114, spread: 63, rotation: 62, flexion: 135 } },
 };
 
 export const LOWER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
   'butterfly-stretch': BUTTERFLY_STRETCH,
   'kneeling-hip-flexor-stretch': HIP_FLEXOR_STRETCH,
   'pigeon-pose': {
+    workingSide: 'left',
     camera: { yaw: 66, pitch: 18 },
     start: {
       near: [0, 0.18, 0],
@@ -55,6 +55,7 @@ export const LOWER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
     },
   },
   'couch-stretch': {
+    workingSide: 'left',
     camera: { yaw: 72, pitch: 8 },
     props: createWall(-0.17),
     start: mergeLayers(HIP_FLEXOR_STRETCH.start, {
@@ -66,15 +67,21 @@ export const LOWER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
     end: { ...STRETCH, pitch: 10, spine: -8, leftLeg: { aim: -28, flexion: 146 } },
   },
   'lying-hamstring-stretch': {
+    workingSide: 'left',
     camera: { yaw: 76, pitch: 12 },
     start: mergeLayers(SUPINE, {
       protraction: 12,
-      leftArm: { at: [0.19, 0.3, -0.03], fingers: [-0.3, 0.4, 1], palm: [-1, 0, 0], elbow: [1, -0.5, -0.4] },
+      leftArm: {
+        at: [0.17, 0.33, 0],
+        fingers: [-0.65, 0.3, 0.7],
+        palm: [-0.7, 0, -0.7],
+        elbow: [1, -0.5, -0.2],
+      },
       rightArm: {
-        at: [-0.015, 0.3, -0.03],
-        fingers: [-0.3, 0.4, 1],
-        palm: [-1, 0, 0],
-        elbow: [1, -0.5, -0.4],
+        at: [-0.04, 0.33, 0],
+        fingers: [-0.65, 0.3, 0.7],
+        palm: [-0.7, 0, -0.7],
+        elbow: [1, -0.5, -0.2],
       },
       leftLeg: { aim: 184, flexion: 85, ankle: 5 },
     }),
@@ -83,16 +90,16 @@ export const LOWER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
   'seated-forward-fold': {
     camera: { yaw: 84, pitch: 10 },
     start: mergeLayers(SEATED, {
-      arms: { aim: 40, spread: 2, flexion: 10, pronation: 70 },
+      arms: { aim: 46, spread: 2, flexion: 10, pronation: 70 },
       legs: { ankle: -5 },
     }),
     end: {
       ...STRETCH,
-      pitch: 30,
-      spine: 40,
+      pitch: 24,
+      spine: 22,
       neck: -10,
-      protraction: 12,
-      arms: { aim: 76, spread: -3, flexion: 6 },
+      protraction: 8,
+      arms: { aim: 68, spread: -1, flexion: 6 },
     },
   },
   'pancake-stretch': {
@@ -107,6 +114,7 @@ export const LOWER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
     end: { ...STRETCH, pitch: 50, spine: 18, neck: -22, arms: { at: [0.2, 0, 0.88] } },
   },
   'wall-calf-stretch': {
+    workingSide: 'left',
     camera: { yaw: 104, pitch: 6 },
     props: createWall(0.6),
     start: {
@@ -119,24 +127,18 @@ export const LOWER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
     end: { ...STRETCH, pitch: 22, neck: -10, anchors: { pelvis: { z: 0.02 } } },
   },
   'deep-squat-hold': {
-    camera: { yaw: 34, pitch: 8 },
+    camera: { yaw: 24, pitch: 8 },
     start: mergeLayers(SQUAT.start, {
-      arms: {
-        at: [0.002, 1.34, 0.28],
-        space: 'chest',
-        fingers: [0, 1, 0.3],
-        palm: [-1, 0, 0],
-        elbow: [0.7, -1, 0.2],
-      },
+      arms: PALMS_TOGETHER,
       legs: { at: [0.27, 0, 0.13], yaw: 26 },
     }),
     end: {
       ...STRETCH,
-      pitch: 24,
-      spine: 14,
+      pitch: 22,
+      spine: 8,
       neck: -24,
       arms: { at: [0.002, 1.3, 0.33], fingers: [0, 1, 0.6] },
-      legs: { flexion: 146, kneeOut: 8 },
+      legs: { flexion: 142, kneeOut: 12 },
     },
   },
 };

@@ -7,6 +7,7 @@ const CAMERA = { yaw: 68, pitch: 7 };
 
 export const LUNGE_DEMOS: Record<string, Demo> = {
   'step-up': {
+    workingSide: 'left',
     camera: { yaw: 76, pitch: 7 },
     props: createBench(0.42, 0.22, 0.6, 0.4),
     start: {
@@ -96,6 +97,7 @@ export const LUNGE_DEMOS: Record<string, Demo> = {
     },
   },
   'bulgarian-split-squat': {
+    workingSide: 'left',
     camera: { yaw: 72, pitch: 7 },
     props: createBench(BENCH_HEIGHT, -0.95, -0.6, 0.4),
     start: {
@@ -108,6 +110,7 @@ export const LUNGE_DEMOS: Record<string, Demo> = {
     end: { pitch: 20, neck: -10, anchors: { pelvis: { y: 0.53, z: -0.06 } }, rightLeg: { pitch: 165 } },
   },
   'skater-squat': {
+    workingSide: 'left',
     camera: CAMERA,
     start: mergeLayers(STANDING, {
       anchors: { centerOfMass: { x: 0.06, z: 0.04 } },

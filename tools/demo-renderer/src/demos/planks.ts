@@ -29,19 +29,20 @@ export const PLANK_DEMOS: Record<string, Demo> = {
   'knee-plank': {
     camera: CAMERA,
     start: mergeLayers(FOREARM_PLANK, {
-      spine: -24,
+      spine: -20,
       anchors: { leftElbow: { y: 0 }, leftKnee: { y: 0, z: -1.14 } },
-      legs: { raise: -6, flexion: 14, ankle: 62 },
+      legs: { raise: 0, flexion: 12, ankle: 62 },
     }),
     end: { ...HOLD, spine: 2, legs: { raise: 7, flexion: 24 } },
   },
   plank: {
     camera: CAMERA,
     start: mergeLayers(FOREARM_PLANK, {
-      anchors: { leftElbow: { y: 0 }, leftKnee: { y: 0 }, shoulders: { z: -0.35 } },
-      legs: { flexion: undefined, hip: undefined },
+      spine: -18,
+      anchors: { leftElbow: { y: 0 }, belly: { y: 0.02 } },
+      legs: { flexion: 20, hip: undefined },
     }),
-    end: { ...HOLD, anchors: FOREARM_PLANK.anchors, legs: FOREARM_PLANK.legs, seconds: 1 },
+    end: { ...HOLD, spine: 0, anchors: FOREARM_PLANK.anchors, legs: FOREARM_PLANK.legs, seconds: 1 },
   },
   'side-plank': {
     camera: { yaw: 80, pitch: 9 },
@@ -61,10 +62,10 @@ export const PLANK_DEMOS: Record<string, Demo> = {
   },
   'mountain-climber': {
     camera: CAMERA,
-    start: { ...mergeLayers(HIGH_PLANK, { spine: 6, legs: { at: [0.1, 0, -1.22], pitch: 66, hip: 26 } }) },
+    start: mergeLayers(HIGH_PLANK, { spine: 6, legs: { at: [0.1, 0, -1.22], pitch: 66, hip: 26 } }),
     end: {
       spine: 16,
-      leftLeg: { at: [0.1, 0.07, -0.62], pitch: 105, lift: 0.1, flexion: undefined, hip: undefined },
+      leftLeg: { at: [0.1, 0.09, -0.68], pitch: 105, lift: 0.1, flexion: undefined, hip: undefined },
       seconds: 0.42,
     },
     loop: 'alternate',

@@ -35,9 +35,9 @@ export const PRESS_DEMOS: Record<string, Demo> = {
     start: {
       pitch: 112,
       arms: { at: [0.27, BENCH_HEIGHT, 0] },
-      legs: { at: [0.11, 0, -0.9], pitch: 10, hip: 96 },
+      legs: { at: [0.11, 0, -0.98], pitch: 22, hip: 84 },
     },
-    end: { arms: { flexion: 98 }, legs: { hip: 70, pitch: 42 } },
+    end: { arms: { flexion: 106 }, legs: { hip: 64, pitch: 50 } },
   }),
   'pike-push-up': PIKE_PUSH_UP,
   'decline-pike-push-up': extendDemo(PIKE_PUSH_UP, {

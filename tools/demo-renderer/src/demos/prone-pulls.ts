@@ -2,13 +2,13 @@ import type { Demo } from '../clip/demo';
 import { mergeLayers } from '../pose/layers';
 import { PRONE } from './base-poses';
 
-const CAMERA = { yaw: 58, pitch: 28 };
+const CAMERA = { yaw: 54, pitch: 36 };
 
 export const PRONE_PULL_DEMOS: Record<string, Demo> = {
   'prone-y-raise': {
-    camera: { yaw: 62, pitch: 20 },
+    camera: { yaw: 56, pitch: 30 },
     start: mergeLayers(PRONE, { arms: { aim: 77, spread: 36, curl: 1.2 } }),
-    end: { spine: -13, neck: 2, protraction: -10, arms: { aim: 108 }, pause: 0.25 },
+    end: { spine: -13, neck: 2, protraction: -10, arms: { aim: 104 }, pause: 0.25 },
   },
   'prone-pull-down': {
     camera: CAMERA,
@@ -20,7 +20,7 @@ export const PRONE_PULL_DEMOS: Record<string, Demo> = {
     end: { spine: -28, protraction: -12, arms: { spread: 34, rotation: 82, flexion: 128, curl: 0.6 } },
   },
   'floor-lat-slide': {
-    camera: { yaw: 66, pitch: 22 },
+    camera: { yaw: 62, pitch: 28 },
     start: mergeLayers(PRONE, {
       spine: -14,
       arms: { at: [0.34, 0, 1], elbow: [1, -0.2, -0.5] },

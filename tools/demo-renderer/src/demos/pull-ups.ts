@@ -14,14 +14,14 @@ const PULL_UP: Demo = {
     spine: -8,
     shrug: -6,
     protraction: -10,
-    anchors: { shoulders: { y: BAR_HEIGHT - 0.07, z: -0.17 } },
+    anchors: { shoulders: { y: BAR_HEIGHT - 0.09, z: -0.17 } },
     arms: { flexion: undefined, elbow: [0.6, -1, 0] },
     legs: { aim: 14 },
   },
 };
 
 const CHIN_UP = extendDemo(PULL_UP, {
-  camera: { yaw: 48, pitch: 4 },
+  camera: { yaw: 36, pitch: 4 },
   start: { arms: { at: [0.22, BAR_HEIGHT, 0], thumb: [1, 0, 0], elbow: [0.25, -0.2, 1] } },
   end: { anchors: { shoulders: { y: BAR_HEIGHT - 0.07, z: -0.2 } }, arms: { elbow: [0.2, -1, 0.2] } },
 });
@@ -38,8 +38,8 @@ const RING_PULL_UP = extendDemo(PULL_UP, {
 
 const L_SIT_LEGS: LegLayer = { aim: 91, flexion: 3, ankle: 48 };
 const L_SIT_VARIATION: Partial<Demo> = {
-  camera: { yaw: 62, pitch: 5 },
-  start: { pitch: -12, spine: 10, legs: L_SIT_LEGS },
+  camera: { yaw: 52, pitch: 5 },
+  start: { pitch: -14, spine: 10, anchors: { shoulders: { z: -0.1 } }, legs: L_SIT_LEGS },
   end: { pitch: -18, spine: 6, legs: L_SIT_LEGS },
 };
 
@@ -66,27 +66,27 @@ export const PULL_UP_DEMOS: Record<string, Demo> = {
   },
   'chair-assisted-pull-up': extendDemo(PULL_UP, {
     camera: { yaw: 122, pitch: 5 },
-    props: [...createBar(1.9), ...createBench(BENCH_HEIGHT, 0.18, 0.56, 0.22)],
-    start: { near: [0, 0.8, 0], arms: { at: [0.32, 1.9, 0] }, legs: { at: [0.1, BENCH_HEIGHT, 0.44] } },
+    props: [...createBar(1.9), ...createBench(BENCH_HEIGHT, 0.1, 0.48, 0.22)],
+    start: { near: [0, 0.8, 0], arms: { at: [0.32, 1.9, 0] }, legs: { at: [0.1, BENCH_HEIGHT, 0.35] } },
     end: {
       near: [0, 1.35, 0],
-      anchors: { shoulders: { y: 1.8, z: -0.17 } },
-      legs: { at: [0.1, BENCH_HEIGHT, 0.44], pitch: 14 },
+      anchors: { shoulders: { y: 1.77, z: -0.16 } },
+      legs: { at: [0.1, BENCH_HEIGHT, 0.35], pitch: 14 },
       seconds: 1.5,
     },
   }),
   'foot-assisted-ring-pull-up': extendDemo(RING_PULL_UP, {
     camera: { yaw: 118, pitch: 7 },
-    start: { near: [0, 0.3, 0], arms: { at: [0.26, 1.42, 0] }, legs: { at: [0.15, 0, 0.52], yaw: 10 } },
+    start: { near: [0, 0.3, 0], arms: { at: [0.26, 1.42, 0] }, legs: { at: [0.15, 0, 0.42], yaw: 10 } },
     end: {
       near: [0, 0.85, 0],
       pitch: -6,
-      anchors: { shoulders: { y: 1.3, z: -0.17 } },
-      legs: { at: [0.15, 0, 0.52] },
+      anchors: { shoulders: { y: 1.27, z: -0.17 } },
+      legs: { at: [0.15, 0, 0.42] },
     },
   }),
   'flexed-arm-hang': {
-    camera: { yaw: 56, pitch: 4 },
+    camera: { yaw: 42, pitch: 4 },
     props: [...createBar(1.9), ...createBench(0.4, -0.42, -0.06, 0.22)],
     start: mergeLayers(CHIN_UP.start, CHIN_UP.end, {
       near: [0, 1.3, -0.2],
@@ -135,11 +135,11 @@ export const PULL_UP_DEMOS: Record<string, Demo> = {
       pitch: -24,
       spine: -10,
       neck: 8,
-      anchors: { shoulders: { y: BAR_HEIGHT + 0.06, z: -0.22 } },
+      anchors: { shoulders: { y: BAR_HEIGHT + 0.06, z: -0.25 } },
       arms: { elbow: [0.6, -1, -0.6] },
       legs: { aim: 26 },
       seconds: 0.9,
     },
-    start: { pause: 0.5 },
+    start: { anchors: { shoulders: { z: -0.1 } } },
   }),
 };

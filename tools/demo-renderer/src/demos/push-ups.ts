@@ -20,7 +20,7 @@ export const PUSH_UP_DEMOS: Record<string, Demo> = {
       arms: { ...HANDS_ON_WALL, at: [0.3, 1.3, 0.6] },
       legs: { at: [0.12, 0, -0.12], pitch: 0, hip: 3 },
     },
-    end: { neck: -12, arms: { flexion: 104 }, legs: { pitch: 8 } },
+    end: { neck: -12, arms: { flexion: 114 }, legs: { pitch: 10 } },
     poster: 1,
   }),
   'incline-push-up': extendDemo(PUSH_UP, {
@@ -77,12 +77,13 @@ export const PUSH_UP_DEMOS: Record<string, Demo> = {
     poster: 1,
   }),
   'one-arm-push-up': extendDemo(PUSH_UP, {
+    workingSide: 'left',
     camera: { yaw: 44, pitch: 15 },
     start: {
       anchors: { pelvis: { x: 0 } },
       leftArm: { at: [0.17, 0, 0], elbow: [0.4, -1, -0.5] },
       rightArm: {
-        at: [0.03, 1, -0.14],
+        at: [0.04, 1.06, -0.115],
         space: 'pelvis',
         flexion: undefined,
         fingers: [-1, 0, 0],
@@ -91,7 +92,7 @@ export const PUSH_UP_DEMOS: Record<string, Demo> = {
       },
       legs: { at: [0.42, 0, -1.18] },
     },
-    end: { twist: -8, rightArm: { flexion: undefined } },
+    end: { twist: -6, rightArm: { flexion: undefined } },
   }),
   'sphinx-push-up': {
     camera: { yaw: 64, pitch: 11 },

@@ -22,7 +22,7 @@ const RING_ROW: Demo = {
     arms: { at: [0.27, 1.02, 0], grip: 'bar', thumb: [0, 0.2, -1], elbow: [0.5, -1, -0.5], flexion: 8 },
     legs: { at: [0.1, 0, 1.14], on: 'heel', pitch: -58, flexion: 4, hip: 3 },
   },
-  end: { protraction: -12, arms: { flexion: 118 }, legs: { pitch: -46 } },
+  end: { protraction: -12, arms: { at: [0.28, 1.02, 0.13], flexion: 116 }, legs: { pitch: -46 } },
 };
 
 const INCLINE_RING_ROW = extendDemo(RING_ROW, {
@@ -34,7 +34,7 @@ const INCLINE_RING_ROW = extendDemo(RING_ROW, {
     arms: { at: [0.26, 1.28, 0], thumb: [0, 1, -0.4] },
     legs: { at: [0.11, 0, 0.2], pitch: -20 },
   },
-  end: { arms: { at: [0.26, 1.25, 0.03], flexion: 112 }, legs: { pitch: 0 } },
+  end: { arms: { at: [0.27, 1.17, 0.02], flexion: 108 }, legs: { pitch: 0 } },
 });
 
 export const ROW_DEMOS: Record<string, Demo> = {
@@ -53,7 +53,7 @@ export const ROW_DEMOS: Record<string, Demo> = {
   },
   'band-seated-row': {
     camera: { yaw: 112, pitch: 12 },
-    props: createFootBand([0.14, 0.15, 0.93]),
+    props: createFootBand([0.14, 0.18, 0.92]),
     start: mergeLayers(SEATED, { protraction: 10, arms: { aim: 62, spread: -2, flexion: 8, curl: 1.3 } }),
     end: { spine: 2, protraction: -14, arms: { aim: -35, spread: 12, flexion: 105 } },
   },
@@ -90,14 +90,14 @@ export const ROW_DEMOS: Record<string, Demo> = {
   },
   'dip-bar-row': extendDemo(RING_ROW, {
     camera: { yaw: 100, pitch: 12 },
-    props: createParallelBars(0.98, 0.55),
+    props: createParallelBars(0.98, 0.5),
     start: {
       pitch: -92,
       anchors: { shoulders: { z: -0.1 } },
       arms: { at: [0.28, 0.98, 0], thumb: [0, 0, -1] },
       legs: { at: [0.12, 0, 0.95], on: 'ball', pitch: 0, flexion: undefined, hip: 6 },
     },
-    end: { anchors: { shoulders: { z: -0.14 } }, legs: { pitch: 0 } },
+    end: { anchors: { shoulders: { z: -0.17 } }, arms: { at: [0.28, 0.98, 0] }, legs: { pitch: 0 } },
   }),
   'chair-elbow-row': {
     camera: { yaw: 62, pitch: 20 },
@@ -117,16 +117,16 @@ export const ROW_DEMOS: Record<string, Demo> = {
   'archer-ring-row': extendDemo(RING_ROW, {
     camera: { yaw: 32, pitch: 20 },
     start: { anchors: { pelvis: { x: 0 } } },
-    end: { rightArm: { at: [0.765, 1.02, -0.05], flexion: undefined } },
+    end: { rightArm: { at: [0.77, 1, 0.02], flexion: undefined } },
     loop: 'alternate',
   }),
   'ring-face-pull': extendDemo(INCLINE_RING_ROW, {
     camera: { yaw: 128, pitch: 8 },
     start: { arms: { at: [0.2, 1.45, -0.02], thumb: [-1, 0, 0], elbow: [1, -0.3, -0.2] } },
-    end: { anchors: { shoulders: { z: -0.2 } }, arms: { at: [0.37, 1.66, -0.14], flexion: undefined } },
+    end: { anchors: { shoulders: { z: -0.3 } }, arms: { at: [0.37, 1.6, -0.2], flexion: undefined } },
   }),
   'band-pull-apart': {
-    camera: { yaw: 140, pitch: 14 },
+    camera: { yaw: 30, pitch: 14 },
     props: BAND_BETWEEN_HANDS,
     start: mergeLayers(STANDING, {
       protraction: 8,

@@ -6,7 +6,7 @@ import {
   BENCH_HEIGHT,
   HANDS_ON_HIPS,
   HANDS_ON_WALL,
-  RELAXED_ARMS,
+  PALMS_TOGETHER,
   STANDING,
 } from './base-poses';
 
@@ -17,6 +17,7 @@ export const SQUAT: Demo = {
 };
 
 const PISTOL_SQUAT: Demo = {
+  workingSide: 'left',
   camera: { yaw: 64, pitch: 7 },
   start: mergeLayers(STANDING, {
     anchors: { centerOfMass: { x: 0.06, z: 0.04 } },
@@ -25,21 +26,24 @@ const PISTOL_SQUAT: Demo = {
     rightLeg: { aim: 30, ankle: 15 },
   }),
   end: {
-    pitch: 30,
-    spine: 28,
-    neck: -30,
+    pitch: 22,
+    spine: 26,
+    neck: -28,
     protraction: 12,
+    anchors: { centerOfMass: { x: 0.06, z: 0.1 } },
     arms: { aim: 88 },
-    leftLeg: { flexion: 140 },
+    leftLeg: { flexion: 136 },
     rightLeg: { aim: 88 },
     seconds: 1.5,
   },
 };
 
+const CALF_RAISE_TIMING = { seconds: 1.1, pause: 0.4 };
+
 const CALF_RAISE: Demo = {
   camera: { yaw: 118, pitch: 6 },
   start: mergeLayers(STANDING, { arms: HANDS_ON_HIPS, legs: { at: [0.12, 0, 0.14] } }),
-  end: { anchors: { centerOfMass: { z: 0.12 } }, legs: { pitch: 42 }, seconds: 1.1, pause: 0.4 },
+  end: { ...CALF_RAISE_TIMING, anchors: { centerOfMass: { z: 0.12 } }, legs: { pitch: 42 } },
 };
 
 export const SQUAT_DEMOS: Record<string, Demo> = {
@@ -52,8 +56,8 @@ export const SQUAT_DEMOS: Record<string, Demo> = {
   squat: SQUAT,
   'sumo-squat': extendDemo(SQUAT, {
     camera: { yaw: 22, pitch: 7 },
-    start: { arms: HANDS_ON_HIPS, legs: { at: [0.48, 0, 0.11], yaw: 40 } },
-    end: { pitch: 22, neck: -12, protraction: 0, arms: HANDS_ON_HIPS, legs: { flexion: 104, kneeOut: 12 } },
+    start: { arms: PALMS_TOGETHER, legs: { at: [0.48, 0, 0.11], yaw: 40 } },
+    end: { pitch: 22, neck: -12, protraction: 0, arms: PALMS_TOGETHER, legs: { flexion: 104, kneeOut: 12 } },
   }),
   'jump-squat': {
     camera: { yaw: 62, pitch: 6 },
@@ -76,7 +80,7 @@ export const SQUAT_DEMOS: Record<string, Demo> = {
     end: {
       near: [0, 1.3, 0.05],
       pitch: 0,
-      arms: { aim: 120 },
+      arms: { aim: 95 },
       legs: { at: [0.2, 0.3, 0.135], pitch: 52 },
       seconds: 0.3,
     },
@@ -99,6 +103,7 @@ export const SQUAT_DEMOS: Record<string, Demo> = {
     loop: 'alternate',
   },
   'step-down': {
+    workingSide: 'right',
     camera: { yaw: 44, pitch: 7 },
     props: createBench(0.36, -0.16, 0.26, 0.3, -0.29),
     start: mergeLayers(STANDING, {
@@ -129,15 +134,16 @@ export const SQUAT_DEMOS: Record<string, Demo> = {
   }),
   'pistol-squat': PISTOL_SQUAT,
   'calf-raise': CALF_RAISE,
-  'single-leg-calf-raise': extendDemo(CALF_RAISE, {
+  'single-leg-calf-raise': {
+    camera: CALF_RAISE.camera,
+    workingSide: 'left',
     props: createWall(0.52),
-    start: {
+    start: mergeLayers(STANDING, {
       anchors: { centerOfMass: { x: 0.06, z: 0.04 } },
-      leftArm: RELAXED_ARMS,
-      rightArm: { ...HANDS_ON_WALL, at: [0.2, 1.36, 0.52], space: 'world', elbow: [0.4, -1, 0] },
+      rightArm: { ...HANDS_ON_WALL, at: [0.2, 1.36, 0.52], elbow: [0.4, -1, 0] },
       leftLeg: { at: [0.09, 0, 0.14] },
       rightLeg: { aim: 6, flexion: 80 },
-    },
-    end: { anchors: { centerOfMass: { x: 0.06, z: 0.12 } }, rightLeg: { aim: 6 } },
-  }),
+    }),
+    end: { ...CALF_RAISE_TIMING, anchors: { centerOfMass: { x: 0.06, z: 0.12 } }, leftLeg: { pitch: 42 } },
+  },
 };

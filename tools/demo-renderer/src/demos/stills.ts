@@ -17,8 +17,8 @@ const SMALL_SIZE = 600;
 export const STILLS: Record<string, Still> = {
   welcome: {
     size: LARGE_SIZE,
-    primaryMuscles: ['abs', 'quads', 'triceps'],
-    secondaryMuscles: ['obliques', 'front_delts', 'chest'],
+    primaryMuscles: ['abs', 'quads', 'triceps', 'chest'],
+    secondaryMuscles: ['obliques'],
     demo: extendDemo(getDemo('l-sit'), {
       camera: { yaw: 54, pitch: 8 },
       props: createParallelBars(0.2, 0.17),
@@ -28,13 +28,13 @@ export const STILLS: Record<string, Still> = {
   },
   paywall: {
     size: LARGE_SIZE,
-    primaryMuscles: ['front_delts', 'side_delts', 'chest', 'biceps'],
-    secondaryMuscles: ['triceps', 'abs', 'obliques', 'lats'],
+    primaryMuscles: ['front_delts', 'side_delts', 'chest', 'biceps', 'triceps', 'lats'],
+    secondaryMuscles: [],
     demo: extendDemo(getDemo('tuck-planche'), {
       camera: { yaw: 56, pitch: 6 },
       props: createParallelBars(0.2, 0.17),
       start: { near: [0, 0.7, -0.3], arms: { ...SUPPORT_GRIP, at: [0.28, 0.2, 0], elbow: [0.2, -0.6, -1] } },
-      end: { pitch: 87, spine: 6, legs: { raise: 0, spread: 14, flexion: 3 } },
+      end: { pitch: 87, spine: 6, legs: { raise: 0, spread: -2, flexion: 3 } },
     }),
   },
   rest: {
@@ -45,13 +45,13 @@ export const STILLS: Record<string, Still> = {
   },
   'focus-mass': {
     size: SMALL_SIZE,
-    primaryMuscles: ['lats', 'biceps', 'upper_back'],
-    secondaryMuscles: ['traps', 'rear_delts', 'forearms'],
+    primaryMuscles: ['lats', 'biceps', 'upper_back', 'traps', 'rear_delts'],
+    secondaryMuscles: [],
     demo: extendDemo(getDemo('pull-up'), {
       camera: { yaw: 158, pitch: 4 },
       props: [{ type: 'tube', from: [-0.6, BAR_HEIGHT, 0], to: [0.6, BAR_HEIGHT, 0], radius: 0.016 }],
       start: { arms: { at: [0.4, BAR_HEIGHT, 0] } },
-      end: { legs: { flexion: 105 } },
+      end: { anchors: { shoulders: { y: BAR_HEIGHT - 0.2, z: -0.17 } }, legs: { flexion: 105 } },
     }),
   },
   'focus-definition': {

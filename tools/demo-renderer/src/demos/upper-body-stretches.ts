@@ -1,10 +1,18 @@
 import type { Demo } from '../clip/demo';
 import { mergeLayers } from '../pose/layers';
 import { createBar } from '../props/props';
-import { ALL_FOURS, HANGING, HOLD, PRONE, RELAXED_ARMS, STANDING, SUPINE } from './base-poses';
+import {
+  ALL_FOURS,
+  HANGING,
+  PALMS_TOGETHER,
+  PRONE,
+  RELAXED_ARMS,
+  STANDING,
+  STRETCH,
+  SUPINE,
+} from './base-poses';
 
 const CAMERA = { yaw: 74, pitch: 12 };
-const STRETCH = { ...HOLD, seconds: 1.5 };
 
 const COBRA_POSE: Demo = {
   camera: { yaw: 62, pitch: 9 },
@@ -23,14 +31,14 @@ const COBRA_POSE: Demo = {
 const CHILDS_POSE: Demo = {
   camera: { yaw: 84, pitch: 16 },
   start: mergeLayers(ALL_FOURS, {
-    arms: { at: [0.22, 0, 0.08], elbow: [0.7, -0.5, 0.4] },
+    arms: { at: [0.22, 0, 0.1], elbow: [0.7, -0.5, 0.4] },
     legs: { spread: 8 },
   }),
   end: {
     ...STRETCH,
-    pitch: 80,
-    spine: 36,
-    neck: -14,
+    pitch: 68,
+    spine: 40,
+    neck: -4,
     solve: [],
     arms: { flexion: undefined },
     legs: { aim: 60, spread: 12, rotation: 8, flexion: 150 },
@@ -39,12 +47,15 @@ const CHILDS_POSE: Demo = {
 
 export const UPPER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
   'wall-chest-stretch': {
-    camera: { yaw: 62, pitch: 6 },
-    props: [{ type: 'wall', min: [-1.1, 0, 0.1], max: [-0.42, 2.7, 0.16] }],
+    workingSide: 'right',
+    camera: { yaw: 30, pitch: 6 },
+    props: [{ type: 'wall', min: [-0.55, 0, -0.6], max: [-0.5, 2.7, 0.35] }],
     start: {
+      twist: -12,
+      neckTurn: -10,
       anchors: { pelvis: { x: 0, z: 0 } },
       leftArm: RELAXED_ARMS,
-      rightArm: { at: [0.48, 1.68, 0.1], fingers: [0, 1, 0], palm: [0, 0, 1], elbow: [1, -0.8, 0.25] },
+      rightArm: { at: [0.5, 1.7, -0.02], fingers: [0, 1, 0], palm: [1, 0, 0], elbow: [1, -1, 0] },
       leftLeg: { at: [0.13, 0, -0.05], yaw: 12, flexion: 5 },
       rightLeg: { at: [0.12, 0, 0.36] },
     },
@@ -52,10 +63,11 @@ export const UPPER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
       ...STRETCH,
       pitch: 4,
       turn: 8,
-      twist: 20,
+      twist: 24,
       neckTurn: 20,
       protraction: -12,
-      anchors: { pelvis: { x: -0.02, z: 0.06 } },
+      rightArm: { elbow: [0.8, -1, -0.6] },
+      anchors: { pelvis: { x: -0.04, z: 0.05 } },
     },
   },
   'puppy-pose': {
@@ -72,12 +84,12 @@ export const UPPER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
   },
   'dead-hang': {
     camera: { yaw: 146, pitch: 5 },
-    props: createBar(2.05),
+    props: createBar(2.11),
     start: mergeLayers(HANGING, {
       near: [0, 0.93, 0],
       shrug: -8,
-      arms: { at: [0.25, 2.05, 0], flexion: undefined },
-      legs: { at: [0.1, 0, 0.1], flexion: 5 },
+      arms: { at: [0.25, 2.11, 0], flexion: undefined },
+      legs: { at: [0.1, 0, 0.1], pitch: 32, flexion: 5 },
     }),
     end: { ...STRETCH, shrug: 12, arms: { flexion: 4 }, legs: { aim: 12, spread: -2, flexion: 78 } },
   },
@@ -106,14 +118,15 @@ export const UPPER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
     camera: { yaw: 42, pitch: 32 },
     start: mergeLayers(SUPINE, {
       solve: ['pitch'],
-      anchors: { upperBack: { x: 0, y: 0, z: -0.42 }, pelvis: { y: 0.09 } },
-      arms: { aim: 0, spread: 81, rotation: 180, pronation: 0, wrist: 0 },
+      anchors: { upperBack: { x: 0, y: 0, z: -0.42 }, pelvis: { y: 0.1 } },
+      arms: { aim: 0, spread: 83, rotation: 180, pronation: 0, wrist: 0 },
       legs: { raise: 85, spread: -2, flexion: 100 },
     }),
     end: {
       ...STRETCH,
       turn: 66,
       twist: -64,
+      neck: 6,
       neckTurn: -35,
       anchors: { upperBack: { x: 0, y: 0, z: -0.42 }, pelvis: { y: 0.165 } },
       leftLeg: { spread: 18 },
@@ -124,29 +137,24 @@ export const UPPER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
   'full-bridge': {
     camera: { yaw: 80, pitch: 8 },
     start: mergeLayers(SUPINE, {
-      arms: { at: [0.26, 0, -0.62], elbow: [0.25, 0.4, 1] },
-      legs: { at: [0.15, 0, 0.48] },
+      anchors: { seat: { y: 0, z: -0.08 } },
+      arms: { at: [0.27, 0, -0.7], elbow: [0.25, 0.4, 1] },
+      legs: { at: [0.15, 0, 0.46] },
     }),
     end: {
       ...STRETCH,
       near: [0, 0.75, -0.1],
-      pitch: -92,
-      spine: -66,
-      neck: -25,
-      anchors: { pelvis: { z: -0.14 } },
+      pitch: -76,
+      spine: -62,
+      neck: -32,
+      anchors: { pelvis: { z: -0.08 } },
       arms: { flexion: 10 },
     },
   },
   'prayer-stretch': {
     camera: { yaw: 24, pitch: 6 },
     start: mergeLayers(STANDING, {
-      arms: {
-        at: [0.002, 1.4, 0.28],
-        space: 'chest',
-        fingers: [0, 1, 0.15],
-        palm: [-1, 0, 0],
-        elbow: [0.7, -1, 0],
-      },
+      arms: PALMS_TOGETHER,
     }),
     end: { ...STRETCH, arms: { at: [0.002, 1.21, 0.24], fingers: [0, 1, 0], elbow: [1, -0.3, 0] } },
   },

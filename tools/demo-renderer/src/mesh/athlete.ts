@@ -9,6 +9,7 @@ import { loadMesh, readAttribute, readIndices } from './glb';
 
 export const INFLUENCE_COUNT = 8;
 const SECONDARY_TINT = 0.42;
+const CORE_MUSCLES = ['abs', 'obliques', 'lower_back'];
 
 export interface RestBone {
   name: string;
@@ -88,12 +89,21 @@ export async function loadAthlete(path: string): Promise<Athlete> {
   };
 }
 
-export function createAthleteMaterial(athlete: Athlete, muscles: WorkedMuscles): Material {
+export function createAthleteMaterial(
+  athlete: Athlete,
+  muscles: WorkedMuscles,
+  workingSide?: 'left' | 'right',
+): Material {
   const tint = new Float32Array(athlete.relief.length);
   const addTint = (name: string, strength: number) => {
     const mask = athlete.muscleMasks.get(name);
     if (!mask) throw new Error(`The mesh has no mask for muscle "${name}"`);
-    mask.forEach((weight, vertex) => (tint[vertex] = Math.min(1, tint[vertex] + weight * strength)));
+    const tintsBothSides = !workingSide || CORE_MUSCLES.includes(name);
+    mask.forEach((weight, vertex) => {
+      const side = athlete.positions[vertex * 3] > 0 ? 'left' : 'right';
+      if (tintsBothSides || side === workingSide)
+        tint[vertex] = Math.min(1, tint[vertex] + weight * strength);
+    });
   };
   for (const name of muscles.primaryMuscles) addTint(name, 1);
   for (const name of muscles.secondaryMuscles) addTint(name, SECONDARY_TINT);

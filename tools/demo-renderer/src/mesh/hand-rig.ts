@@ -30,12 +30,12 @@ export const TO_HAND_FRAME = invertRotation(
 const GRIP_ANGLES = [48, 112, 160];
 const FLAT_ANGLES = [4, 6, 4];
 /** How far the index to the little finger fan out towards the thumb on a flat hand. */
-const FINGER_SPREADS = [0.16, 0.02, -0.12, -0.3];
+const FINGER_SPREADS = [0.1, 0.01, -0.08, -0.2];
 
 const FLAT_THUMB = [
-  new Vector3(-0.25, -0.6, 0.75),
-  new Vector3(0.05, -0.7, 0.7),
-  new Vector3(0.05, -0.7, 0.7),
+  new Vector3(-0.22, -0.7, 0.66),
+  new Vector3(0.05, -0.85, 0.5),
+  new Vector3(0.05, -0.85, 0.5),
 ];
 const GRIP_THUMB = [
   new Vector3(-0.6, -0.6, 0.5),

@@ -9,8 +9,8 @@ const getLimbMode = (limb: ArmLayer | LegLayer) => ['at', 'aim', 'raise'].find((
 function mergeLimbs<Limb extends ArmLayer | LegLayer>(...limbs: (Limb | undefined)[]): Limb | undefined {
   return limbs.reduce((base, layer) => {
     if (!base || !layer) return layer ?? base;
-    const mode = getLimbMode(layer);
-    return mode && mode !== getLimbMode(base) ? layer : { ...base, ...layer };
+    const [baseMode, mode] = [getLimbMode(base), getLimbMode(layer)];
+    return baseMode && mode && mode !== baseMode ? layer : { ...base, ...layer };
   });
 }
 
@@ -42,11 +42,10 @@ function getOppositeLandmark(name: LandmarkName): LandmarkName {
 
 export function mirrorTrunkPose(pose: TrunkPose): TrunkPose {
   const [x, y, z] = pose.near;
-  const { roll, turn, sideBend, twist, neckTurn } = pose;
+  const { turn, sideBend, twist, neckTurn } = pose;
   return {
     ...pose,
     near: [-x, y, z],
-    roll: -roll,
     turn: -turn,
     sideBend: -sideBend,
     twist: -twist,

@@ -19,7 +19,7 @@ const freeArmEntries = {
   ...freeLimbEntries,
   pronation: createOptionalAngle(-100, 110),
   wrist: createOptionalAngle(-90, 95),
-  curl: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(1.5)), 0.2),
+  curl: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(1.5)), 0.3),
 };
 
 const freeLegEntries = { ...freeLimbEntries, ankle: createOptionalAngle(-45, 75, 30) };
@@ -33,7 +33,7 @@ const pinnedLimbEntries = {
 const pinnedArmSchema = v.strictObject({
   ...pinnedLimbEntries,
   grip: v.optional(v.picklist(['flat', 'bar']), 'flat'),
-  space: v.optional(v.picklist(['world', 'pelvis', 'chest', 'head']), 'world'),
+  space: v.optional(v.picklist(['world', 'pelvis', 'chest']), 'world'),
   elbow: v.optional(pointSchema, [0.6, -1, -0.5]),
   fingers: v.optional(pointSchema, [0.1, 0, 1]),
   palm: v.optional(pointSchema, [0, -1, 0]),
@@ -55,23 +55,27 @@ const aimedArmSchema = v.strictObject({ ...freeArmEntries, aim: swing });
 const raisedLegSchema = v.strictObject({ ...freeLegEntries, raise: swing });
 const aimedLegSchema = v.strictObject({ ...freeLegEntries, aim: swing });
 
-const armSchema = v.optional(v.union([pinnedArmSchema, raisedArmSchema, aimedArmSchema]), {
-  aim: 0,
-  spread: 9,
-  flexion: 14,
-});
-const legSchema = v.union([pinnedLegSchema, raisedLegSchema, aimedLegSchema]);
+const hasKey = (input: unknown, key: string) => typeof input === 'object' && input !== null && key in input;
+
+// Unlike a union, choosing the schema by key reports the field that is wrong.
+const armSchema = v.optional(
+  v.lazy((arm) =>
+    hasKey(arm, 'at') ? pinnedArmSchema : hasKey(arm, 'aim') ? aimedArmSchema : raisedArmSchema,
+  ),
+  { aim: 0, spread: 9, flexion: 14 },
+);
+const legSchema = v.lazy((leg) =>
+  hasKey(leg, 'at') ? pinnedLegSchema : hasKey(leg, 'aim') ? aimedLegSchema : raisedLegSchema,
+);
 
 export const LANDMARK_NAMES = [
   'centerOfMass',
   'pelvis',
   'seat',
   'belly',
-  'lowerBack',
-  'chest',
+
   'upperBack',
   'shoulders',
-  'head',
   'leftElbow',
   'rightElbow',
   'leftHand',
@@ -89,7 +93,7 @@ const anchorSchema = v.strictObject({ x: v.optional(metres), y: v.optional(metre
 export const poseSchema = v.strictObject({
   near: v.optional(pointSchema, [0, 0.9, 0]),
   pitch: createOptionalAngle(-360, 360),
-  roll: createOptionalAngle(-100, 100),
+
   turn: createOptionalAngle(-180, 180),
   spine: createOptionalAngle(-70, 85),
   sideBend: createOptionalAngle(-45, 45),
@@ -98,7 +102,7 @@ export const poseSchema = v.strictObject({
   neckTurn: createOptionalAngle(-75, 75),
   shrug: createOptionalAngle(-25, 25),
   protraction: createOptionalAngle(-25, 25),
-  solve: v.optional(v.array(v.picklist(['pitch', 'roll', 'spine'])), []),
+  solve: v.optional(v.array(v.picklist(['pitch', 'spine'])), []),
   anchors: v.optional(v.record(landmarkSchema, v.optional(anchorSchema)), {}),
   leftArm: armSchema,
   rightArm: armSchema,

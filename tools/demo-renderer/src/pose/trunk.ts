@@ -25,7 +25,7 @@ function bendChain(root: Transform, bones: ChainBone[], getBend: (share: number)
 
 export function poseTrunk(pose: TrunkPose): Trunk {
   const pelvis = {
-    rotation: composeRotations(rotateZ(-pose.roll), rotateX(pose.pitch), rotateY(pose.turn)),
+    rotation: composeRotations(rotateX(pose.pitch), rotateY(pose.turn)),
     pivot: REST.pelvis,
     position: toVector(pose.near),
   };

@@ -9,7 +9,7 @@ import { createUniformMaterial, type Color } from '../render/material';
 import type { Surface } from '../render/surface';
 import type { Shape } from './shapes';
 
-const STEEL: Color = [0.12, 0.122, 0.128];
+const STEEL: Color = [0.15, 0.152, 0.16];
 const BOX: Color = [0.07, 0.072, 0.076];
 const WALL: Color = [0.034, 0.035, 0.037];
 const RING: Color = [0.2, 0.2, 0.21];
@@ -18,6 +18,7 @@ const BAND: Color = [0.05, 0.42, 0.62];
 const RING_RADIUS = 0.1;
 // Light is computed per vertex, so flat faces need vertices this close together to receive shadows.
 const BOX_CELL_SIZE = 0.035;
+const WALL_CELL_SIZE = 0.12;
 // Constant, because light is interpolated between frames in which a band has different lengths.
 const TUBE_SEGMENT_COUNT = 20;
 
@@ -39,9 +40,9 @@ function createTubeGeometry(from: Vector3, to: Vector3, radius: number): BufferG
     .translate(center.x, center.y, center.z);
 }
 
-function createBoxGeometry(min: Vector3, max: Vector3): BufferGeometry {
+function createBoxGeometry(min: Vector3, max: Vector3, cellSize: number): BufferGeometry {
   const size = max.clone().sub(min);
-  const cellCounts = size.clone().divideScalar(BOX_CELL_SIZE).ceil();
+  const cellCounts = size.clone().divideScalar(cellSize).ceil();
   const center = min.clone().lerp(max, 0.5);
   return new BoxGeometry(...size.toArray(), ...cellCounts.toArray()).translate(center.x, center.y, center.z);
 }
@@ -72,9 +73,15 @@ export function createShapeSurfaces(shape: Shape, body: Body): Surface[] {
         createSurface(createTubeGeometry(toVector(shape.from), toVector(shape.to), shape.radius), STEEL),
       ];
     case 'box':
-      return [createSurface(createBoxGeometry(toVector(shape.min), toVector(shape.max)), BOX)];
+      return [createSurface(createBoxGeometry(toVector(shape.min), toVector(shape.max), BOX_CELL_SIZE), BOX)];
     case 'wall':
-      return [createSurface(createBoxGeometry(toVector(shape.min), toVector(shape.max)), WALL, false)];
+      return [
+        createSurface(
+          createBoxGeometry(toVector(shape.min), toVector(shape.max), WALL_CELL_SIZE),
+          WALL,
+          false,
+        ),
+      ];
     case 'ring':
       return createRingSurfaces(body, shape.side, toVector(shape.anchor));
     case 'band': {

@@ -4,12 +4,13 @@ import { toWorldDirection, type Camera } from './camera';
 import type { Points, Visibility } from './lighting';
 
 const GRID_SIZE = 72;
-const MARGIN_METRES = 0.62;
+const BLUR_PASS_COUNT = 7;
+const MARGIN_METRES = 0.55;
 
 /** sRGB grey levels. The background is the app's card colour, #121212. */
 const BACKGROUND_LEVEL = 0x12;
 const SHADOW_LEVEL = 5;
-const LIT_LEVEL = 42;
+const LIT_LEVEL = 45;
 
 const packGrey = (level: number) => 0xff000000 | (Math.round(level) * 0x010101);
 
@@ -62,7 +63,8 @@ export class Floor {
   }
 
   drawInto(pixels: Uint32Array, { key, ambient }: Visibility): void {
-    const light = blurGrid(blurGrid(key.map((value, cell) => (0.55 + 0.45 * value) * ambient[cell] ** 2)));
+    let light: Float32Array = key.map((value, cell) => (0.6 + 0.4 * value) * ambient[cell] ** 2);
+    for (let pass = 0; pass < BLUR_PASS_COUNT; pass++) light = blurGrid(light);
     pixels.fill(packGrey(BACKGROUND_LEVEL));
     for (const { pixel, column, row, opacity } of this.floorPixels) {
       const cell = Math.floor(row) * GRID_SIZE + Math.floor(column);

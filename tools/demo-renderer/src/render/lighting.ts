@@ -33,7 +33,7 @@ const KEY_CONE_COSINE = Math.cos((23 * Math.PI) / 180);
 const SKY_CONE_COSINE = -0.35;
 const NORMAL_OFFSET = 0.012;
 
-export const getKeyDirection = (camera: Camera) => toWorldDirection(camera, -0.56, 0.64, 0.54);
+export const getKeyDirection = (camera: Camera) => toWorldDirection(camera, -0.6, 0.65, 0.48);
 
 /** Spreads `count` directions evenly over a cone, on a Fibonacci spiral. */
 function sampleCone(axis: Vector3, coneCosine: number, count: number): Vector3[] {

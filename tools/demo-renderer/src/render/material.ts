@@ -12,8 +12,8 @@ export interface Material {
 
 const SKIN: Color = [0.43, 0.445, 0.475];
 const TINTED_SKIN: Color = [0.54, 0.815, 0.02];
-const GARMENT: Color = [0.037, 0.037, 0.04];
-const TINTED_GARMENT: Color = [0.3, 0.46, 0.015];
+const GARMENT: Color = [0.048, 0.048, 0.053];
+const TINTED_GARMENT: Color = [0.42, 0.64, 0.018];
 
 function mixColors(base: Color, tinted: Color, tint: Float32Array): Float32Array {
   const albedo = new Float32Array(tint.length * 3);

@@ -46,15 +46,15 @@ export function shadeSurface(
     const rimLight = Math.max(0, x * rim.x + y * rim.y + z * rim.z);
     const ambient = visibility.ambient[vertex] * visibility.ambient[vertex];
     const light =
-      0.93 * keyLight * Math.sqrt(Math.sqrt(keyLight)) +
-      0.035 +
-      ambient * (0.085 + 0.2 * fillLight * fillLight + 0.45 * rimLight * rimLight);
+      1.04 * keyLight * Math.sqrt(Math.sqrt(keyLight)) +
+      0.045 +
+      ambient * (0.085 + 0.2 * fillLight * fillLight + 0.8 * rimLight * rimLight);
     diffuse[vertex] = light * (relief ? 0.62 + 0.38 * relief[vertex] : 1);
     const alignment = Math.max(0, x * halfway.x + y * halfway.y + z * halfway.z);
     sheen[vertex] = alignment > 0.8 ? alignment ** 28 * visibility.key[vertex] : 0;
   }
   return {
-    base: encodeColors(material.albedo, diffuse, sheen, relief ? 0.06 : 0.015),
+    base: encodeColors(material.albedo, diffuse, sheen, relief ? 0.075 : 0.015),
     garment: garment && {
       colors: encodeColors(garment.albedo, diffuse, sheen, 0.008),
       distance: garment.distance,
