@@ -82,6 +82,17 @@ describe('the sync engine', () => {
     expect(listPushedRows()).toMatchObject([{ grams: 100 }, { grams: 200 }]);
   });
 
+  it('does not store the echo of its own push', async () => {
+    handleSync.mockImplementation(async (changes) => ({ ...EMPTY_PAGE, changes }));
+    const writtenTableNames: string[] = [];
+    database.subscribe((tableNames) => writtenTableNames.push(...tableNames));
+
+    await writeRows(database, foodEntries, [createFoodEntry()]);
+    await jest.runAllTimersAsync();
+
+    expect(writtenTableNames.filter((name) => name === 'foodEntries')).toHaveLength(1);
+  });
+
   it('splits the outbox into requests of at most 500 changes', async () => {
     await writeRows(
       database,

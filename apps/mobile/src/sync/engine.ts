@@ -96,7 +96,9 @@ export async function startSyncEngine(database: Database, api: ApiClient): Promi
   }
 
   async function pushPendingRows(): Promise<void> {
-    if ((await countPendingRows(database)) > 0) await queuePass();
+    // Counted after the running pass, which also writes to the outbox and may push these rows itself.
+    const pendingCount = await enqueueTask(() => countPendingRows(database));
+    if (pendingCount > 0) await queuePass();
   }
 
   const unsubscribe = database.subscribe((tableNames) => {

@@ -28,7 +28,7 @@ export async function exchangeRows(
     const response = await getResponseData(api.POST('/sync', { body: { cursor, changes } }));
     await database.transaction(async (transaction) => {
       await settleBatch(transaction, changes, response.rejectedRows);
-      await applyChanges(transaction, response.changes);
+      await applyChanges(transaction, response.changes, changes);
       await updateSyncState(transaction, { cursor: response.cursor });
     });
     pulledCount += response.changes.length;

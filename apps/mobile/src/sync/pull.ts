@@ -12,6 +12,8 @@ import {
 } from '@/db/synced-tables';
 import { readVersions } from '@/db/writes';
 
+import type { OutgoingChange } from './push';
+
 interface IncomingChange {
   table: string;
   row: Record<string, unknown>;
@@ -35,15 +37,21 @@ async function applyRows(transaction: Queryable, table: SyncedTable, rows: Synce
   }
 }
 
-/** Stores pulled rows. It skips the tables and values that only a newer version of the app knows. */
+/**
+ * Stores pulled rows. It skips the tables and values that only a newer version of the app knows, and the echo of
+ * pushedChanges, which would refresh every query for nothing.
+ */
 export async function applyChanges(
   transaction: Queryable,
   changes: readonly IncomingChange[],
+  pushedChanges: readonly OutgoingChange[],
 ): Promise<void> {
+  const pushedTexts = new Set(pushedChanges.map(({ row }) => JSON.stringify(row)));
   for (const table of listSyncedTables()) {
     const rows = changes
       .filter((change) => change.table === getTableName(table))
       .map((change) => pickColumns(table, change.row))
+      .filter((row) => !pushedTexts.has(JSON.stringify(row)))
       .filter((row) => isValidRow(table, row));
     await applyRows(transaction, table, rows);
   }

@@ -17,3 +17,7 @@ export async function openSqlDriver(fileName: string): Promise<SqlDriver> {
 export async function deleteDatabaseFile(fileName: string): Promise<void> {
   driversByFileName.delete(fileName);
 }
+
+export function hasDatabaseFile(fileName: string): boolean {
+  return driversByFileName.has(fileName);
+}
