@@ -1,6 +1,6 @@
 import type { Route } from '@playwright/test';
 
-import { test } from '../support/app';
+import { expect, test } from '../support/app';
 import { API_URL } from '../support/environment';
 import { blockApi, reconnect } from '../support/network';
 
@@ -24,6 +24,8 @@ test('settings', async ({ app, page, context }) => {
   await app.capture('settings-profile-invalid');
   await app.getControl('textbox', 'onboarding:profile.startWeight').fill('72,4');
   await app.pressButton('common:actions.save');
+  await app.expectText('settings:profile.saved');
+  await expect(page.getByText(app.t('settings:profile.saved'))).not.toBeInViewport();
 
   await app.pressButton('sync:title');
   await app.capture('settings-sync');

@@ -1,14 +1,10 @@
-import { useNetInfo } from '@react-native-community/netinfo';
 import { useStore } from 'zustand';
 
-import { needsConnection } from '@/api/errors';
 import { useAccount } from '@/features/auth/use-account';
+
+import { useIsOffline } from './use-is-offline';
 
 export function useSyncStatus() {
   const status = useStore(useAccount().syncEngine.status);
-  const { isConnected } = useNetInfo();
-  return {
-    ...status,
-    isOffline: isConnected === false || needsConnection(status.error),
-  };
+  return { ...status, isOffline: useIsOffline() };
 }

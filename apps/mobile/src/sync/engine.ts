@@ -63,14 +63,18 @@ export async function startSyncEngine(database: Database, api: ApiClient): Promi
     queuedPass = null;
     clearTimeout(retryTimer);
     if (isStopped) return;
-    status.setState({ isSyncing: true, progress: null });
+    status.setState({ isSyncing: true });
+    // A retry resumes after the pages that the failed pass stored.
+    const storedCount = status.getState().progress?.pulledCount ?? 0;
     try {
-      await exchangeRows(database, api, (progress) => status.setState({ progress }));
+      await exchangeRows(database, api, ({ pulledCount, remainingCount }) =>
+        status.setState({ progress: { pulledCount: storedCount + pulledCount, remainingCount } }),
+      );
       await refreshStaleResources();
       const syncedAt = new Date().toISOString();
       await updateSyncState(database, { lastSyncedAt: syncedAt });
       failureCount = 0;
-      status.setState({ isSyncing: false, lastSyncedAt: syncedAt, error: null });
+      status.setState({ isSyncing: false, lastSyncedAt: syncedAt, error: null, progress: null });
     } catch (error) {
       failureCount += 1;
       if (!isStopped)
