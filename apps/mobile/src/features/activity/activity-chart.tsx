@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts/bar-chart';
 import { ChartHeader } from '@/components/charts/chart-header';
+import { ChartLegend } from '@/components/charts/chart-legend';
 import { Card } from '@/components/ui/card';
 import { useToday } from '@/hooks/use-today';
 import { useFormat } from '@/i18n/use-format';
@@ -65,6 +66,7 @@ export function ActivityChart({ activityDays, metric, dayCount }: ActivityChartP
         color={METRIC_COLORS[metric]}
         height={140}
       />
+      {average !== null && <ChartLegend items={[{ mark: 'target', label: t('averageLine') }]} />}
     </Card>
   );
 }

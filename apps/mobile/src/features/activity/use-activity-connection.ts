@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '@/features/auth/use-account';
+import { useResumeCount } from '@/hooks/use-resume-count';
 import { useToday } from '@/hooks/use-today';
 import { useServices } from '@/services/services';
 
@@ -15,6 +16,7 @@ export function useActivityConnection() {
   const { activity } = useServices();
   const { user, database } = useAccount();
   const today = useToday();
+  const resumeCount = useResumeCount();
   // The system permission belongs to the phone. This flag keeps its data out of another account that signs in on it.
   const consentKey = `activity-consent:${user.id}`;
 
@@ -28,11 +30,11 @@ export function useActivityConnection() {
   }
 
   const status = useQuery({
-    queryKey: ['activityStatus', user.id, today],
+    queryKey: ['activityStatus', user.id, today, resumeCount],
     queryFn: refreshActivity,
     networkMode: 'always',
     staleTime: 0,
-    refetchOnWindowFocus: true,
+    placeholderData: keepPreviousData,
     retry: false,
   });
   const connection = useMutation({

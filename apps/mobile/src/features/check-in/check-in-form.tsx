@@ -18,12 +18,15 @@ import { PhotoField } from '@/features/photos/photo-field';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useToday } from '@/hooks/use-today';
 import { useFormat } from '@/i18n/use-format';
+import { fonts } from '@/theme';
 
 import type { CheckInOutcome } from './check-in-mutations';
 import { EnergyField } from './energy-field';
 import { useCheckInForm } from './use-check-in-form';
 import { useLatestCheckIn } from './use-latest-check-in';
 import { useSubmitCheckIn } from './use-submit-check-in';
+
+const WEIGHT_INPUT_STYLE = { minHeight: 72, fontFamily: fonts.display, fontSize: 44 };
 
 interface CheckInFormProps {
   /** Null for a new check-in. */
@@ -83,6 +86,8 @@ export function CheckInForm({ editedCheckIn, onSaved }: CheckInFormProps): React
         name="weightKg"
         label={t('form.weight')}
         unit={getUnitLabel(units)}
+        style={WEIGHT_INPUT_STYLE}
+        maxFontSizeMultiplier={1.3}
         hint={
           earlierCheckIn
             ? t('form.lastWeight', {

@@ -1,10 +1,4 @@
-import {
-  getWeekStart,
-  type DatedWeight,
-  type LocalDate,
-  type Nutrients,
-  type NutritionTargetInput,
-} from '@aplomb/core';
+import { getWeekStart, type DatedWeight, type LocalDate, type NutritionTargetInput } from '@aplomb/core';
 
 import type { Queryable } from '@/db/database';
 import { readRow } from '@/db/reads';
@@ -19,9 +13,9 @@ import { readPreviousWeight } from './check-in-queries';
 
 export type CheckInInput = Pick<CheckIn, 'date' | 'weightKg' | 'waistCm' | 'energy' | 'photoId'>;
 
+/** The inputs of the nutrition target before and after a check-in. */
 export interface TargetUpdate {
-  previousTarget: Nutrients | null;
-  /** The inputs of the new target. */
+  previousInput: NutritionTargetInput;
   input: NutritionTargetInput;
 }
 
@@ -44,18 +38,19 @@ export function saveCheckIn(
   today: LocalDate,
 ): Promise<CheckInOutcome> {
   return database.transaction(async (transaction) => {
+    const previousInput = await readTargetInput(transaction, today);
     const id = getCheckInId(checkIn.date);
     const replacedPhotoId = (await readRow(transaction, checkIns, id))?.photoId;
     if (replacedPhotoId && replacedPhotoId !== checkIn.photoId)
       await markPhotoDeleted(transaction, replacedPhotoId);
     await writeRows(transaction, checkIns, [{ ...checkIn, id }]);
 
-    const change = await refreshNutritionTarget(transaction, today);
+    await refreshNutritionTarget(transaction, today);
     const input = await readTargetInput(transaction, today);
     return {
       checkIn,
       previousWeight: await readPreviousWeight(transaction, checkIn.date),
-      targetUpdate: change && input && { previousTarget: change.previous, input },
+      targetUpdate: previousInput && input && { previousInput, input },
     };
   });
 }

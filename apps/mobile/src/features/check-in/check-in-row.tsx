@@ -14,7 +14,7 @@ import { useAccess } from '@/features/paywall/use-access';
 import { StoredPhoto } from '@/features/photos/stored-photo';
 import { useFormat } from '@/i18n/use-format';
 
-const THUMBNAIL_CLASSES = 'h-16 w-12 items-center justify-center rounded-lg border border-rule bg-card';
+const THUMBNAIL_CLASSES = 'h-[72px] w-11 items-center justify-center rounded-lg border border-rule bg-card';
 
 interface CheckInRowProps {
   checkIn: CheckIn;

@@ -7,6 +7,7 @@ import { updateDeviceSettings } from '@/hooks/use-device-settings';
 import { storeCheckIns } from '@/testing/check-in-fixtures';
 import { createPlan } from '@/testing/plan-fixtures';
 import { renderApp } from '@/testing/render-app';
+import { press } from '@/testing/user';
 
 import { getCheckInId } from './check-in-mutations';
 
@@ -28,14 +29,10 @@ function openCheckIn(storedCheckIns: Parameters<typeof storeCheckIns>[1] = [], o
   });
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitWeight(text: string, labels = LABELS.en): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(labels.weight), text);
   fireEvent.press(screen.getByRole('radio', { name: labels.energy }));
-  await pressButton(labels.save);
+  await press('button', labels.save);
 }
 
 describe('Check-in', () => {
@@ -74,7 +71,7 @@ describe('Check-in', () => {
 
     await restart(`/check-ins/${getCheckInId(TODAY)}`);
     await screen.findByDisplayValue('181.5');
-    await pressButton('Save check-in');
+    await press('button', 'Save check-in');
     await screen.findByText('Check-in saved');
     for (let count = 0; count < 5; count++) {
       act(() => updateDeviceSettings({ units: 'kg' }));
@@ -90,7 +87,7 @@ describe('Check-in', () => {
     fireEvent.changeText(await screen.findByLabelText('Weight'), '60');
     fireEvent.changeText(screen.getByLabelText('Waist (optional)'), '100');
 
-    await pressButton('Save check-in');
+    await press('button', 'Save check-in');
 
     expect(await screen.findByText('Weight: enter 66.2 to 551.1 lb.')).toBeOnTheScreen();
     expect(screen.getByText('Waist: enter 15.8 to 98.4 in.')).toBeOnTheScreen();
@@ -102,7 +99,7 @@ describe('Check-in', () => {
     const { database } = await openCheckIn([{ date: LAST_WEEK, weightKg: 80 }]);
     await submitWeight('88');
 
-    await pressButton('Correct it');
+    await press('button', 'Correct it');
 
     await screen.findByRole('button', { name: 'Save check-in', busy: false });
     expect(screen.getByDisplayValue('88')).toBeOnTheScreen();
@@ -113,7 +110,7 @@ describe('Check-in', () => {
     const { database } = await openCheckIn([{ date: TODAY, weightKg: 80 }]);
     await submitWeight('79.5');
 
-    await pressButton('Replace');
+    await press('button', 'Replace');
 
     await screen.findByText('Check-in saved');
     expect(await readRows(database, checkIns)).toMatchObject([{ weightKg: 79.5 }]);
@@ -130,9 +127,9 @@ describe('Check-in', () => {
 describe('Check-in history', () => {
   it('deletes a check-in after confirmation', async () => {
     await openCheckIn([{ date: LAST_WEEK }], { url: '/check-ins' });
-    await pressButton(/^Delete the check-in/);
+    await press('button', /^Delete the check-in/);
 
-    await pressButton('Delete');
+    await press('button', 'Delete');
 
     expect(await screen.findByText('No check-ins yet')).toBeOnTheScreen();
   });
@@ -143,7 +140,7 @@ describe('Check-in history', () => {
       account: 'expired',
     });
 
-    await pressButton(/80.kg/);
+    await press('button', /80.kg/);
 
     await waitFor(() => expect(getPathname()).toBe('/paywall'));
   });

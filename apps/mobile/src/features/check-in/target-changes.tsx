@@ -1,4 +1,10 @@
-import { explainNutritionTarget, MACROS, PROTEIN_GRAMS_PER_KG, FAT_GRAMS_PER_KG } from '@aplomb/core';
+import {
+  calculateNutritionTarget,
+  explainNutritionTarget,
+  MACROS,
+  PROTEIN_GRAMS_PER_KG,
+  FAT_GRAMS_PER_KG,
+} from '@aplomb/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,16 +21,17 @@ import { useFormat } from '@/i18n/use-format';
 import type { TargetUpdate } from './check-in-mutations';
 
 /** The new daily target beside its change, and the steps that produce it. */
-export function TargetChanges({ previousTarget, input }: TargetUpdate): ReactNode {
+export function TargetChanges({ previousInput, input }: TargetUpdate): ReactNode {
   const { t } = useTranslation(['checkIn', 'nutrition', 'common']);
   const { formatNumber, formatSigned, formatWeight } = useFormat();
   const { formatKcal, formatGrams } = useNutritionFormat();
   const { target, basalKcal, activityKcal, adjustmentKcal, deficitLimit, areMacrosScaled } =
     explainNutritionTarget(input);
+  const previousTarget = calculateNutritionTarget(previousInput);
   const formatSignedKcal = (kcal: number) => t('nutrition:units.kcal', { amount: formatSigned(kcal) });
 
   function formatChange(nutrient: keyof typeof target): string {
-    const amount = target[nutrient] - (previousTarget ?? target)[nutrient];
+    const amount = target[nutrient] - previousTarget[nutrient];
     if (amount === 0) return t('result.unchanged');
     return t(nutrient === 'kcal' ? 'nutrition:units.kcal' : 'nutrition:units.grams', {
       amount: formatSigned(amount),
@@ -37,7 +44,7 @@ export function TargetChanges({ previousTarget, input }: TargetUpdate): ReactNod
         <View accessible className="gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Text variant="overline">{t('result.target')}</Text>
-            {previousTarget && <Tag label={formatChange('kcal')} tone="accent" />}
+            <Tag label={formatChange('kcal')} tone="accent" />
           </View>
           <Text variant="display">{formatKcal(target.kcal)}</Text>
         </View>
@@ -48,13 +55,18 @@ export function TargetChanges({ previousTarget, input }: TargetUpdate): ReactNod
               <Text variant="heading" tone={MACRO_TONES[macro]}>
                 {formatGrams(target[macro])}
               </Text>
-              {previousTarget && <Text variant="hint">{formatChange(macro)}</Text>}
+              <Text variant="hint">{formatChange(macro)}</Text>
             </View>
           ))}
         </View>
       </Card>
       <Section title={t('result.why')} className="gap-2">
-        <Text variant="secondary">{t('result.reason', { weight: formatWeight(input.weightKg) })}</Text>
+        <Text variant="secondary">
+          {t(input.weightKg === previousInput.weightKg ? 'result.sameWeightReason' : 'result.reason', {
+            weight: formatWeight(input.weightKg),
+            previousWeight: formatWeight(previousInput.weightKg),
+          })}
+        </Text>
         <View>
           <ValueRow label={t('nutrition:explanation.basal')} value={formatKcal(basalKcal)} />
           <ValueRow label={t('nutrition:explanation.activity')} value={formatSignedKcal(activityKcal)} />

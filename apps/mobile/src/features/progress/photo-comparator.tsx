@@ -79,10 +79,20 @@ export function PhotoComparator({ before, after }: Record<'before' | 'after', Pr
         className="flex-1 overflow-hidden rounded-[18px] bg-card"
       >
         <View aria-hidden pointerEvents="none" className="flex-1">
-          <StoredPhoto photoId={after.id} accessibilityLabel={afterDate} className="flex-1" />
+          <StoredPhoto
+            photoId={after.id}
+            accessibilityLabel={afterDate}
+            contentFit="contain"
+            className="flex-1"
+          />
           <Animated.View style={[styles.clip, clipStyle]}>
             <Animated.View style={[StyleSheet.absoluteFill, photoStyle]}>
-              <StoredPhoto photoId={before.id} accessibilityLabel={beforeDate} className="flex-1" />
+              <StoredPhoto
+                photoId={before.id}
+                accessibilityLabel={beforeDate}
+                contentFit="contain"
+                className="flex-1"
+              />
             </Animated.View>
           </Animated.View>
           <Animated.View style={[styles.divider, dividerStyle]}>

@@ -9,7 +9,7 @@ import { useFormat } from '@/i18n/use-format';
 
 import type { ProgressPhoto } from './progress-photos';
 
-const ITEM_WIDTH = 68;
+const ITEM_WIDTH = 62;
 const VISIBLE_ITEM_COUNT = 5;
 
 interface PhotoStripProps {
@@ -47,7 +47,7 @@ export function PhotoStrip({ label, photos, selectedPhoto, onSelect }: PhotoStri
             photoId={id}
             accessibilityLabel={formatDate(date, 'long')}
             className={mergeClasses(
-              'h-[72px] w-[58px] rounded-lg border-2',
+              'h-20 w-[52px] rounded-lg border-2',
               id === selectedPhoto.id ? 'border-accent' : 'border-rule',
             )}
           />

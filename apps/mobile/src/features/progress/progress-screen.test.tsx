@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { storeCheckIns } from '@/testing/check-in-fixtures';
 import { createPlan } from '@/testing/plan-fixtures';
 import { renderApp } from '@/testing/render-app';
+import { press } from '@/testing/user';
 
 import { setOutcome } from '../../../../../dev/fakes/outcomes';
 
@@ -23,10 +24,6 @@ function openProgressWithCheckIns(account: 'active' | 'expired' = 'active') {
     plan: createPlan({ startDate: '2026-12-14' }),
     prepare: ({ database }) => storeCheckIns(database, WEEKLY_CHECK_INS),
   });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function resumeApp(now: Date): void {
@@ -57,7 +54,7 @@ describe('Progress tab', () => {
   it('opens the planned session of a calendar day', async () => {
     const { getPathname } = await openProgress();
 
-    await pressButton('Wednesday, January 13, Planned');
+    await press('button', 'Wednesday, January 13, Planned');
 
     await waitFor(() => expect(getPathname()).toMatch(/^\/plan-days\//));
   });
@@ -83,7 +80,7 @@ describe('Progress tab', () => {
     const { getPathname } = await openProgressWithCheckIns('expired');
     await screen.findByRole('slider', { name: /^Weight chart/ });
 
-    await pressButton('Check in');
+    await press('button', 'Check in');
 
     await waitFor(() => expect(getPathname()).toBe('/paywall'));
   });
@@ -101,7 +98,7 @@ describe('Steps and calories', () => {
 
   it('charts 30 days after the user connects', async () => {
     await openProgress();
-    await pressButton('Connect health data');
+    await press('button', 'Connect health data');
 
     fireEvent.press(await screen.findByRole('radio', { name: '30 days' }));
 
@@ -116,10 +113,21 @@ describe('Steps and calories', () => {
   ] as const)('offers Connect in Settings when access is $outcome', async ({ outcome, title }) => {
     await openProgress({ prepare: async () => setOutcome('activity', outcome) });
 
-    await pressButton('Connect health data');
+    await press('button', 'Connect health data');
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Connect in Settings' })).toBeOnTheScreen();
+  });
+
+  it('imports the days on resume after access is granted in Settings', async () => {
+    await openProgress({ prepare: async () => setOutcome('activity', 'denied') });
+    await press('button', 'Connect health data');
+    await screen.findByText('Health access is off');
+
+    setOutcome('activity', 'granted');
+    resumeApp(new Date());
+
+    expect(await screen.findByRole('slider', { name: /^Steps over the last 7 days/ })).toBeOnTheScreen();
   });
 
   it('says when the phone has no health store', async () => {

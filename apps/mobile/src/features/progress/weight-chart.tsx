@@ -35,13 +35,18 @@ export function WeightChart({
   const describeWeight = (weight: DatedWeight | undefined) =>
     weight &&
     t('measurementOn', { value: formatWeight(weight.weightKg), date: formatDate(weight.date, 'long') });
-  const description = describeWeight(weights[selectedIndex]);
+  const selectedWeight = weights[selectedIndex];
 
   return (
     <View className="gap-2">
-      <Text variant="data" tone="muted" aria-hidden>
-        {description}
-      </Text>
+      {selectedWeight && (
+        <View aria-hidden className="flex-row justify-between gap-3 border-t border-rule pt-3">
+          <Text variant="data" tone="muted">
+            {formatDate(selectedWeight.date, 'long')}
+          </Text>
+          <Text variant="data">{formatWeight(selectedWeight.weightKg)}</Text>
+        </View>
+      )}
       <LineChart
         summary={t('weight.summary', {
           count: weights.length,
@@ -55,7 +60,11 @@ export function WeightChart({
         xDomain={xDomain}
         xTicks={xTicks}
         formatValue={(value) => formatNumber(value, 1)}
-        selection={{ index: selectedIndex, description, onSelect: setTouchedIndex }}
+        selection={{
+          index: selectedIndex,
+          description: describeWeight(selectedWeight),
+          onSelect: setTouchedIndex,
+        }}
         height={176}
       />
       <ChartLegend
