@@ -4,7 +4,12 @@ import { deleteAllDatabaseFiles } from './database-files';
 
 // These modules have native code and throw on import.
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('./reanimated-mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// The bundled mock lacks useReducedMotion. It is added here because expo-router's testing library loads that mock too.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottom-sheet-mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -1,4 +1,4 @@
-import { Stack, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -58,12 +58,6 @@ export function SessionScreen(): ReactNode {
   const [sessionLogId, setSessionLogId] = useState(query.data?.id);
   if (sessionLogId === undefined && query.data) setSessionLogId(query.data.id);
 
-  return (
-    <>
-      <Stack.Screen options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
-      {sessionLogId !== undefined && <SessionView sessionLogId={sessionLogId} />}
-      {sessionLogId === undefined &&
-        (query.data === null && !query.isFetching ? <LeaveScreen /> : <PendingScreen query={query} />)}
-    </>
-  );
+  if (sessionLogId !== undefined) return <SessionView sessionLogId={sessionLogId} />;
+  return query.data === null && !query.isFetching ? <LeaveScreen /> : <PendingScreen query={query} />;
 }

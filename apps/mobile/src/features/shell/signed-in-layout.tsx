@@ -20,6 +20,7 @@ function SignedInStack(): ReactNode {
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         <Stack.Screen name="onboarding" options={{ gestureEnabled: false }} />
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="session" options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
       </Stack>
       <Maintenance />
     </BottomSheetModalProvider>

@@ -117,7 +117,13 @@ describe('readDaySummaries', () => {
   const firstDay = { startDate: START_DATE, endDate: START_DATE, today: '2027-01-20' };
 
   it('shows no missed day in a free preview', async () => {
-    await storeEntitlement(database, { status: 'free', productId: null, expiresAt: null, renews: false });
+    await storeEntitlement(database, {
+      status: 'free',
+      productId: null,
+      expiresAt: null,
+      renews: false,
+      isTrialAvailable: true,
+    });
 
     expect(await readDaySummaries(database, firstDay)).toMatchObject([{ status: 'pending' }]);
   });
