@@ -19,6 +19,7 @@ function createProject(platform) {
     testMatch: ['<rootDir>/{src,plugins}/**/*.test.{js,ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',

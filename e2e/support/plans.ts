@@ -18,7 +18,7 @@ export async function seedPlan(
   { requestOffset, startOffset, isPaid }: PlanOptions,
 ): Promise<void> {
   const today = toLocalDate(Date.now());
-  await pushChanges(account, createAccountChanges(account.user.locale, today));
+  await pushChanges(account, createAccountChanges(account.user.locale, addDays(today, requestOffset), today));
   if (isPaid) {
     await postReceipt(account, {
       productId: 'pass_12',

@@ -15,6 +15,5 @@ export function Maintenance(): null {
   usePlanRestart();
   useReminderMaintenance();
   useSessionMaintenance();
-  useNutritionMaintenance();
   return null;
 }

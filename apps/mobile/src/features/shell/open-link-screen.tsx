@@ -4,7 +4,7 @@ import { useAuthStatus } from '@/features/auth/auth-store';
 import { NotFoundScreen } from './not-found-screen';
 import { usePendingLink } from './pending-link';
 
-const HREFS_BY_SCREEN = new Map([
+const HREFS_BY_TARGET = new Map([
   ['home', '/'],
   ['check-in', '/check-in'],
   ['paywall', '/paywall'],
@@ -12,9 +12,9 @@ const HREFS_BY_SCREEN = new Map([
 
 /** The target of e-mail buttons. The tabs open the screen once the user is signed in and has a plan. */
 export function OpenLinkScreen(): ReactNode {
-  const { screen } = useLocalSearchParams<{ screen: string }>();
+  const { target } = useLocalSearchParams<{ target: string }>();
   const status = useAuthStatus();
-  const href = HREFS_BY_SCREEN.get(screen);
+  const href = HREFS_BY_TARGET.get(target);
   useFocusEffect(
     useCallback(() => {
       if (href === undefined) return;
