@@ -19,11 +19,11 @@ async def erase_account(session: AsyncSession, services: Services, user: User) -
         await revoke_apple_tokens(session, services.apple_client, user)
 
     await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    # Every table with a `user_id` cascades from `users`.
+    await session.execute(delete(User).where(User.id == user.id))
     await session.execute(
         delete(RateLimitWindow).where(RateLimitWindow.subject.in_([user.email, str(user.id)]))
     )
-    # Every other table cascades from `users`.
-    await session.execute(delete(User).where(User.id == user.id))
     await services.photo_storage.delete_all(user.id)
     await publish_event(session, user.id, "tokenRevoked")
 

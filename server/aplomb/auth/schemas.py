@@ -1,12 +1,20 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, EmailStr, Field
+from email_validator import validate_email
+from pydantic import AfterValidator, Field
 
 from aplomb.accounts.schemas import Account
 from aplomb.schemas import ApiModel, Locale, ShortText
 
-# `EmailStr` trims the address and normalizes its Unicode form, but keeps the case of the local part.
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email(text: str) -> str:
+    """Ignore case, outer spaces and the Unicode form. `test_environment` allows `.test` domains."""
+    return validate_email(text.strip(), check_deliverability=False, test_environment=True).normalized.lower()
+
+
+EmailAddress = Annotated[
+    str, Field(max_length=320, json_schema_extra={"format": "email"}), AfterValidator(normalize_email)
+]
 
 
 def remove_separators(code: str) -> str:

@@ -1,12 +1,14 @@
 """Derives the entitlement from a user's purchases."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 from aplomb.entitlements.models import Purchase
 from aplomb.entitlements.schemas import Entitlement, EntitlementStatus
 
 RENEWAL_GRACE_PERIOD = timedelta(days=3)
+# Lets a trainee finish a session that was in progress at expiry.
+RECORDING_PERIOD_AFTER_EXPIRY = timedelta(hours=24)
 FREE_ENTITLEMENT = Entitlement(
     status="free", product_id=None, expires_at=None, renews=False, is_trial_available=True
 )
@@ -14,6 +16,11 @@ FREE_ENTITLEMENT = Entitlement(
 
 def calculate_access_end(expires_at: datetime, renews: bool) -> datetime:
     return expires_at + RENEWAL_GRACE_PERIOD if renews else expires_at
+
+
+def is_recorded_in_time(recorded_at: datetime, access_end: datetime) -> bool:
+    """Whether to accept paid data that arrives now. A phone whose clock runs fast is not refused for it."""
+    return min(recorded_at, datetime.now(UTC)) <= access_end + RECORDING_PERIOD_AFTER_EXPIRY
 
 
 def derive_entitlement(purchases: Sequence[Purchase], now: datetime) -> Entitlement:

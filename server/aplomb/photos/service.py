@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aplomb.accounts.service import lock_user
 from aplomb.context import AppContext
 from aplomb.entitlements.errors import EntitlementExpiredError, EntitlementRequiredError
-from aplomb.entitlements.rules import calculate_access_end
+from aplomb.entitlements.rules import calculate_access_end, is_recorded_in_time
 from aplomb.entitlements.service import load_entitlement
 from aplomb.errors import NotFoundError
 from aplomb.events.publishing import publish_event
@@ -21,7 +21,6 @@ from aplomb.progress.models import CheckIn
 from aplomb.progress.schemas import CheckInRow
 from aplomb.rate_limits.service import RateLimit, consume_rate_limit
 from aplomb.sync.service import store_rows
-from aplomb.sync.validation import RECORDING_PERIOD_AFTER_EXPIRY
 
 MAX_FILE_BYTES = 15 * 1024 * 1024
 UPLOAD_RATE_LIMIT = RateLimit("photo_upload", max_request_count=60, window=timedelta(hours=1))
@@ -126,5 +125,5 @@ async def _require_entitlement(session: AsyncSession, user_id: UUID, taken_at: d
     if entitlement.expires_at is None:
         raise EntitlementRequiredError
     access_end = calculate_access_end(entitlement.expires_at, entitlement.renews)
-    if taken_at > access_end + RECORDING_PERIOD_AFTER_EXPIRY:
+    if not is_recorded_in_time(taken_at, access_end):
         raise EntitlementExpiredError

@@ -2,31 +2,27 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
-from datetime import timedelta
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import ValidationError
 
-from aplomb.entitlements.rules import calculate_access_end
-from aplomb.entitlements.schemas import Entitlement
+from aplomb.entitlements.rules import is_recorded_in_time
 from aplomb.sync.rows import SyncedRow
 from aplomb.sync.schemas import PushedChange, RejectedRow, RejectionCode
 from aplomb.sync.tables import SYNCED_TABLES
-
-# Lets a trainee finish a session that was in progress at expiry.
-RECORDING_PERIOD_AFTER_EXPIRY = timedelta(hours=24)
 
 RowsByTable = dict[str, dict[UUID, SyncedRow]]
 
 
 def validate_changes(
-    changes: Iterable[PushedChange], entitlement: Entitlement
+    changes: Iterable[PushedChange], access_end: datetime | None
 ) -> tuple[RowsByTable, list[RejectedRow]]:
     """When a push repeats a row, only its latest version is kept."""
     accepted_rows: RowsByTable = defaultdict(dict)
     rejected_rows = []
     for change in changes:
-        result = validate_change(change, entitlement)
+        result = validate_change(change, access_end)
         if isinstance(result, SyncedRow):
             previous_row = accepted_rows[change.table].get(result.id)
             if previous_row is None or result.updated_at > previous_row.updated_at:
@@ -36,7 +32,7 @@ def validate_changes(
     return accepted_rows, rejected_rows
 
 
-def validate_change(change: PushedChange, entitlement: Entitlement) -> SyncedRow | RejectionCode:
+def validate_change(change: PushedChange, access_end: datetime | None) -> SyncedRow | RejectionCode:
     table = SYNCED_TABLES.get(change.table)
     if table is None:
         return "unknown_table"
@@ -45,12 +41,11 @@ def validate_change(change: PushedChange, entitlement: Entitlement) -> SyncedRow
     except ValidationError:
         return "invalid_row"
 
-    if not table.is_paid or entitlement.is_entitled:
+    if not table.is_paid:
         return row
-    if entitlement.expires_at is None:
+    if access_end is None:
         return "entitlement_required"
-    access_end = calculate_access_end(entitlement.expires_at, entitlement.renews)
-    return row if row.updated_at <= access_end + RECORDING_PERIOD_AFTER_EXPIRY else "entitlement_expired"
+    return row if is_recorded_in_time(row.updated_at, access_end) else "entitlement_expired"
 
 
 def get_row_id(change: PushedChange) -> str:

@@ -17,6 +17,26 @@ async def test_pull_returns_only_changes_after_cursor(paid_trainee):
     assert body["changes"] == [new_change]
 
 
+async def test_push_also_pulls_rows_of_another_device(paid_trainee):
+    other_change, own_change = create_change("checkIns"), create_change("foodEntries")
+    await sync_changes(paid_trainee, [other_change])
+
+    body = await sync_changes(paid_trainee, [own_change], cursor=0)
+
+    assert body["changes"] == [other_change, own_change]
+
+
+async def test_cursor_covers_push_in_which_some_rows_lose(paid_trainee):
+    replayed_change = create_change("checkIns")
+    cursor = (await sync_changes(paid_trainee, [replayed_change]))["cursor"]
+    changes = [replayed_change, create_change("checkIns"), create_change("setLogs")]
+
+    body = await sync_changes(paid_trainee, changes, cursor)
+
+    assert sorted(get_ids(body["changes"])) == sorted(get_ids(changes))
+    assert (await sync_changes(paid_trainee, cursor=body["cursor"]))["changes"] == []
+
+
 async def test_pages_cover_every_row_once(paid_trainee):
     set_logs = [create_change("setLogs") for _ in range(400)]
     food_entries = [create_change("foodEntries") for _ in range(300)]
