@@ -1,6 +1,5 @@
 import { calculateRecipeIntake, type LocalDate } from '@aplomb/core';
 import { asc, desc, eq } from 'drizzle-orm';
-import { randomUUID } from 'expo-crypto';
 
 import type { Queryable } from '@/db/database';
 import { readRows } from '@/db/reads';
@@ -51,10 +50,6 @@ export function createMealEntry({ id, date, mealType, recipe, servings }: Meal):
     servings,
     ...calculateRecipeIntake(recipe, servings),
   };
-}
-
-export function copyEntries(entries: readonly FoodEntry[], date: LocalDate): FoodEntryInput[] {
-  return entries.map((entry) => ({ ...entry, id: randomUUID(), date, mealPlanItemId: null }));
 }
 
 export function saveFoodEntries(database: Queryable, entries: readonly FoodEntryInput[]): Promise<void> {

@@ -10,8 +10,8 @@ import { preferences, profiles } from '@/db/schema/account';
 import { mealPlanItems } from '@/db/schema/nutrition';
 import { checkIns } from '@/db/schema/progress';
 import { writeRows } from '@/db/writes';
+import { createPlan, TEST_PROFILE } from '@/testing/plan-fixtures';
 import { createTestDatabase } from '@/testing/test-database';
-import { createTrainingPlan } from '@/testing/training-plans';
 
 import { createMealEntry, readFoodEntries, saveFoodEntries } from './food-entries';
 import { applyRestrictionChange, refreshNutritionTarget } from './meal-planning';
@@ -40,7 +40,7 @@ async function checkIn(date: string, weightKg: number) {
 async function setRestrictions(dietaryRestrictions: DietaryRestriction[], today = MONDAY) {
   const previousRestrictions = await readRestrictions(database);
   await writeRows(database, preferences, [
-    { ...createDefaultPreferences('en'), id: PREFERENCES_ID, dietaryRestrictions },
+    { ...createDefaultPreferences({ locale: 'en', units: 'kg' }), id: PREFERENCES_ID, dietaryRestrictions },
   ]);
   await applyRestrictionChange(database, { today, previousRestrictions });
 }
@@ -59,21 +59,8 @@ async function findShoppingItem(foodId: string) {
 
 beforeEach(async () => {
   database = await createTestDatabase();
-  const plan = createTrainingPlan(MONDAY);
-  await storePlans(database, [
-    { ...plan, requestSnapshot: { ...plan.requestSnapshot, focus: 'definition', sessionsPerWeek: 4 } },
-  ]);
-  await writeRows(database, profiles, [
-    {
-      id: PROFILE_ID,
-      sex: 'm',
-      birthYear: 1997,
-      heightCm: 180,
-      startWeightKg: 85,
-      targetWeightKg: 75,
-      activityLevel: 3,
-    },
-  ]);
+  await storePlans(database, [createPlan({ startDate: MONDAY })]);
+  await writeRows(database, profiles, [{ ...TEST_PROFILE, id: PROFILE_ID, startWeightKg: 85 }]);
 });
 
 describe('targets', () => {

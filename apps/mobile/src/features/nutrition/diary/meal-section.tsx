@@ -1,5 +1,6 @@
 import type { MealType } from '@aplomb/catalog';
-import { sumNutrients } from '@aplomb/core';
+import { sumNutrients, type LocalDate } from '@aplomb/core';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,7 +17,7 @@ import type { FoodEntry } from '@/db/schema/nutrition';
 import { useAccess } from '@/features/paywall/use-access';
 
 import type { DiaryDay } from '../data/diary';
-import { copyEntries, createMealEntry } from '../data/food-entries';
+import { createMealEntry, type FoodEntryInput } from '../data/food-entries';
 import type { Meal } from '../data/meals';
 import { FoodRow } from '../food-row';
 import { FoodPicture } from '../foods/food-picture';
@@ -25,6 +26,10 @@ import { MacroLine } from '../macro-line';
 import { MealRow } from '../meal-plan/meal-row';
 import { useEntryActions } from '../use-entry-actions';
 import { useNutritionFormat } from '../use-nutrition-format';
+
+function copyEntries(entries: readonly FoodEntry[], date: LocalDate): FoodEntryInput[] {
+  return entries.map((entry) => ({ ...entry, id: randomUUID(), date, mealPlanItemId: null }));
+}
 
 function EntryRow({ entry, day }: { entry: FoodEntry; day: DiaryDay }): ReactNode {
   const { requireAccess } = useAccess();
