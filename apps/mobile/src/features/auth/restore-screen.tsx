@@ -36,7 +36,7 @@ export function RestoreScreen(): ReactNode {
   const hasRows = progress !== null && progress.pulledCount > 0;
 
   return (
-    <Screen contentClassName="justify-center">
+    <Screen contentClassName="justify-center pt-8">
       <View
         accessible
         role="progressbar"
@@ -46,7 +46,7 @@ export function RestoreScreen(): ReactNode {
         aria-valuenow={percentage}
         className="items-center"
       >
-        <Ring fraction={percentage / 100} size={164} strokeWidth={10} tone={error ? 'warning' : 'accent'}>
+        <Ring fraction={percentage / 100} size={148} strokeWidth={10} tone={error ? 'warning' : 'accent'}>
           {hasRows ? (
             <Text variant="display">{formatPercent(percentage)}</Text>
           ) : (
@@ -55,7 +55,7 @@ export function RestoreScreen(): ReactNode {
         </Ring>
       </View>
       <View className="items-center gap-2">
-        <Text variant="display" role="heading" className="text-center">
+        <Text variant="title" role="heading" className="text-center">
           {t('restore.title')}
         </Text>
         <Text tone="muted" className="text-center">

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,19 +6,23 @@ import { useTranslation } from 'react-i18next';
 import { confirmAction } from '@/components/ui/dialog';
 import { ListRow } from '@/components/ui/list-row';
 import { showToast } from '@/components/ui/toast';
+import type { Queryable } from '@/db/database';
+import { photos } from '@/db/schema/photos';
+import { outbox } from '@/db/schema/sync';
+import { useAccount } from '@/features/auth/use-account';
 import { useAuth } from '@/features/auth/use-auth';
-import { usePhotos } from '@/features/photos/use-photos';
 
-import { useOutbox } from './use-outbox';
+async function countUnsyncedItems(database: Queryable): Promise<number> {
+  return (await database.$count(outbox)) + (await database.$count(photos, eq(photos.state, 'queued')));
+}
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation('settings');
   const { signOut } = useAuth();
-  const { pendingCount, rejectedEntries } = useOutbox();
-  const queuedPhotos = usePhotos().data?.filter(({ state }) => state === 'queued') ?? [];
-  const unsyncedCount = pendingCount + rejectedEntries.length + queuedPhotos.length;
+  const { database } = useAccount();
 
   async function confirmSignOut(): Promise<void> {
+    const unsyncedCount = await countUnsyncedItems(database);
     const isConfirmed = await confirmAction(
       unsyncedCount === 0
         ? {
