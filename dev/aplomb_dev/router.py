@@ -3,7 +3,7 @@
 from fastapi import APIRouter, Request
 
 from aplomb.auth.apple import hash_nonce
-from aplomb.auth.codes import issue_code
+from aplomb.auth.codes import generate_code, store_code
 from aplomb.auth.schemas import EmailAddress, SignInLinkRequest
 from aplomb.dependencies import Context, Session
 from aplomb.schemas import ApiModel, ShortText
@@ -29,7 +29,9 @@ class AppleCredentials(ApiModel):
 @router.post("/sign-in-codes")
 async def create_sign_in_code(body: SignInLinkRequest, session: Session, context: Context) -> IssuedCode:
     """Issues a real one-time code, without the e-mail and the rate limits."""
-    return IssuedCode(code=await issue_code(session, context.settings, body.email, body.locale))
+    code = generate_code()
+    await store_code(session, context.settings, body.email, body.locale, code)
+    return IssuedCode(code=code)
 
 
 @router.post("/apple-credentials")

@@ -25,9 +25,14 @@ def hash_code(settings: Settings, email: str, code: str) -> str:
     return hmac.new(key, f"sign-in:{email}:{code}".encode(), "sha256").hexdigest()
 
 
-async def issue_code(session: AsyncSession, settings: Settings, email: str, locale: Locale) -> str:
-    """Store a new code for `email`, which replaces the previous one."""
-    code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+def generate_code() -> str:
+    return str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+
+
+async def store_code(
+    session: AsyncSession, settings: Settings, email: str, locale: Locale, code: str
+) -> None:
+    """Replace the previous code of `email`, and reset its attempts."""
     values = {
         "code_hash": hash_code(settings, email, code),
         "locale": locale,
@@ -39,7 +44,6 @@ async def issue_code(session: AsyncSession, settings: Settings, email: str, loca
         .values(email=email, **values)
         .on_conflict_do_update(index_elements=["email"], set_=values)
     )
-    return code
 
 
 async def redeem_code(session: AsyncSession, settings: Settings, email: str, code: str) -> User:

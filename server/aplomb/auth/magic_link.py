@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from aplomb.auth.codes import CODE_LIFETIME, issue_code
+from aplomb.auth.codes import CODE_LIFETIME, generate_code, store_code
 from aplomb.auth.errors import EmailDeliveryFailedError
 from aplomb.context import AppContext
 from aplomb.emails.mailer import MailerError
@@ -28,10 +28,10 @@ async def send_sign_in_link(
     for limit, subject in limits:
         await consume_rate_limit(session, limit, subject)
 
-    code = await issue_code(session, context.settings, email, locale)
     # Release the connection, so that a slow SMTP server cannot exhaust the pool.
     await session.commit()
 
+    code = generate_code()
     message = render_sign_in_email(context.settings, email, locale, code, CODE_LIFETIME)
     try:
         await context.services.mailer.send(message)
@@ -40,3 +40,5 @@ async def send_sign_in_link(
             await refund_rate_limit(session, limit, subject)
         await session.commit()
         raise EmailDeliveryFailedError from error
+    # Only a sent code is stored: refunded requests would otherwise allow unlimited guesses.
+    await store_code(session, context.settings, email, locale, code)

@@ -13,6 +13,7 @@ class Purchase(Base):
     transaction_id: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(index=True)
     product_id: Mapped[str]
+    # Stays at the first purchase through renewals.
     purchased_at: Mapped[datetime]
     expires_at: Mapped[datetime]
     renews: Mapped[bool]

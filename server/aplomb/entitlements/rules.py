@@ -10,7 +10,12 @@ RENEWAL_GRACE_PERIOD = timedelta(days=3)
 # Lets a trainee finish a session that was in progress at expiry.
 RECORDING_PERIOD_AFTER_EXPIRY = timedelta(hours=24)
 FREE_ENTITLEMENT = Entitlement(
-    status="free", product_id=None, expires_at=None, renews=False, is_trial_available=True
+    status="free",
+    product_id=None,
+    expires_at=None,
+    renews=False,
+    is_trial_available=True,
+    first_entitled_at=None,
 )
 
 
@@ -38,4 +43,5 @@ def derive_entitlement(purchases: Sequence[Purchase], now: datetime) -> Entitlem
         expires_at=latest.expires_at,
         renews=latest.renews,
         is_trial_available=not any(purchase.started_as_trial for purchase in purchases),
+        first_entitled_at=min(purchase.purchased_at for purchase in purchases),
     )

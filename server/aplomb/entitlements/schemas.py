@@ -16,6 +16,7 @@ class Entitlement(ApiModel):
     expires_at: Timestamp | None
     renews: bool
     is_trial_available: bool
+    first_entitled_at: Timestamp | None = Field(description="The time of the first purchase or grant")
 
     @property
     def is_entitled(self) -> bool:

@@ -1,7 +1,8 @@
 from datetime import UTC, datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -43,35 +44,35 @@ async def record_receipt(session: AsyncSession, user_id: UUID, receipt: Verified
     if receipt.is_trial and trial_transaction_id not in (None, receipt.transaction_id):
         raise TrialAlreadyUsedError
 
+    started_as_trial = receipt.is_trial or trial_transaction_id == receipt.transaction_id
+    await store_purchase(session, user_id, {**receipt.model_dump(), "started_as_trial": started_as_trial})
+
+
+async def grant_entitlement(session: AsyncSession, user_id: UUID, expires_at: datetime) -> None:
+    """Give access without a purchase. A new grant replaces the previous one, so a past date ends it."""
     values = {
-        **receipt.model_dump(),
-        "started_as_trial": receipt.is_trial or trial_transaction_id == receipt.transaction_id,
+        "transaction_id": f"{GRANT_PRODUCT_ID}:{user_id}",
+        "product_id": GRANT_PRODUCT_ID,
+        "purchased_at": datetime.now(UTC),
+        "expires_at": expires_at,
+        "renews": False,
+        "is_trial": False,
+        "started_as_trial": False,
     }
+    await store_purchase(session, user_id, values)
+
+
+async def store_purchase(session: AsyncSession, user_id: UUID, values: dict[str, Any]) -> None:
     stored_transaction_id = await session.scalar(
         insert(Purchase)
         .values(user_id=user_id, **values)
         .on_conflict_do_update(
-            index_elements=["transaction_id"], set_=values, where=Purchase.user_id == user_id
+            index_elements=["transaction_id"],
+            set_=values | {"purchased_at": func.least(Purchase.purchased_at, values["purchased_at"])},
+            where=Purchase.user_id == user_id,
         )
         .returning(Purchase.transaction_id)
     )
     if stored_transaction_id is None:
         raise ReceiptAlreadyUsedError
-    await publish_event(session, user_id, "entitlementChanged")
-
-
-async def grant_entitlement(session: AsyncSession, user_id: UUID, expires_at: datetime) -> None:
-    """Give access without a purchase. A new grant replaces the previous one, so a past date ends it."""
-    await session.merge(
-        Purchase(
-            transaction_id=f"{GRANT_PRODUCT_ID}:{user_id}",
-            user_id=user_id,
-            product_id=GRANT_PRODUCT_ID,
-            purchased_at=datetime.now(UTC),
-            expires_at=expires_at,
-            renews=False,
-            is_trial=False,
-            started_as_trial=False,
-        )
-    )
     await publish_event(session, user_id, "entitlementChanged")

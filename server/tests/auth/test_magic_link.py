@@ -133,6 +133,22 @@ async def test_smtp_failure_is_reported(client, mailer):
     assert get_error(await request_link(client)) == (502, "email_delivery_failed")
 
 
+async def test_smtp_failure_leaves_previous_code_valid(client, mailer, code):
+    mailer.is_failing = True
+    await request_link(client)
+
+    assert (await verify_code(client, code)).status_code == 200
+
+
+async def test_smtp_failure_grants_no_new_attempts(client, mailer, code):
+    await asyncio.gather(*(verify_code(client, "incorrect") for _ in range(5)))
+
+    mailer.is_failing = True
+    await request_link(client)
+
+    assert get_error(await verify_code(client, "incorrect")) == (429, "too_many_attempts")
+
+
 async def test_smtp_failures_do_not_use_up_rate_limit(client, mailer):
     mailer.is_failing = True
     for _ in range(6):

@@ -18,6 +18,7 @@ async def test_new_account_is_free_with_trial_available(trainee):
         "status": "free",
         "productId": None,
         "expiresAt": None,
+        "firstEntitledAt": None,
         "renews": False,
         "isTrialAvailable": True,
     }
@@ -29,6 +30,7 @@ async def test_acceptance_check_12_three_month_pass_is_active_and_does_not_renew
     assert (await trainee.client.get("/entitlement")).json() == {
         "status": "active",
         "productId": "pass_3",
+        "firstEntitledAt": "2027-03-01T12:00:00.000Z",
         "expiresAt": "2027-06-01T12:00:00.000Z",
         "renews": False,
         "isTrialAvailable": True,
@@ -92,6 +94,16 @@ async def test_cancelled_subscription_lasts_until_expiry(trainee, time_machine, 
     time_machine.move_to(now)
 
     assert await get_status(trainee) == expected_status
+
+
+async def test_first_entitled_at_survives_renewal_and_later_purchase(trainee):
+    subscription = create_receipt()
+    await post_receipt(trainee, subscription)
+
+    await post_receipt(trainee, subscription | {"purchasedAt": "2027-03-08T12:00:00.000Z", "isTrial": False})
+    response = await post_receipt(trainee, create_pass_receipt(purchasedAt="2027-04-01T12:00:00.000Z"))
+
+    assert response.json()["firstEntitledAt"] == "2027-03-01T12:00:00.000Z"
 
 
 async def test_second_trial_is_refused(trainee):
