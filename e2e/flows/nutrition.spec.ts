@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/app';
 import { chooseRestrictions, openNutritionSection, pressRow, searchFood } from '../support/nutrition';
 
-// In winter and summer alike, each local time falls on another date in UTC.
+// Each of these instants falls on another date in UTC.
 const LOCAL_TIMES = [
   { timezoneId: 'Europe/Paris', time: '00:30:00+01:00' },
   { timezoneId: 'America/Toronto', time: '21:00:00-05:00' },

@@ -1,7 +1,5 @@
-import { test, type App } from '../support/app';
+import { expect, test, type App } from '../support/app';
 import { chooseRestrictions, openNutritionSection, pressRow, searchFood } from '../support/nutrition';
-
-const TOAST_DURATION_MS = 6000;
 
 function pressForMeal(app: App, key: string, mealType: string): Promise<void> {
   return app.pressButton(key, { meal: app.t(`nutrition:mealTypes.${mealType}`) });
@@ -14,7 +12,8 @@ test('diary and food logging', async ({ app, page, context }) => {
   await pressForMeal(app, 'nutrition:diary.markEaten', 'breakfast');
   await pressForMeal(app, 'nutrition:diary.markEaten', 'lunch');
   await app.getControl('button', 'nutrition:days.previous').scrollIntoViewIfNeeded();
-  await page.waitForTimeout(TOAST_DURATION_MS);
+  await expect(page.getByLabel(app.t('nutrition:diary.markEaten', { meal: '' }))).toHaveCount(2);
+  await expect(app.getControl('button', 'common:actions.undo')).toBeHidden();
   await app.capture('nutrition-01-diary');
   await app.capture('nutrition-02-diary-full', { isFull: true });
   await app.pressButton('nutrition:intake.target');
@@ -49,6 +48,7 @@ test('meal plan, recipes and shopping list', async ({ app, page }) => {
   await app.openTab('nutrition');
   await openNutritionSection(app, 'mealPlan');
   await app.getControl('radio', 'nutrition:weeks.next').click();
+  await app.expectText('nutrition:mealPlan.dayTotal');
   await app.capture('nutrition-11-meal-plan', { isFull: true });
   await pressRow(app, app.t('nutrition:mealTypes.lunch'));
   await app.capture('nutrition-12-recipe', { isFull: true });
@@ -73,7 +73,7 @@ test('meal plan, recipes and shopping list', async ({ app, page }) => {
 });
 
 for (const kind of ['free', 'expired'] as const) {
-  test(`nutrition for a ${kind} account`, async ({ app }) => {
+  test(`nutrition when ${kind}`, async ({ app }) => {
     await app.signIn(kind, { historyWeeks: 2 });
     await app.openTab('nutrition');
     await app.capture(`nutrition-18-${kind}`);

@@ -51,6 +51,12 @@ describe('searchFoods', () => {
     expect(getFirstName(query, locale)).toBe(expectedName);
   });
 
+  it('ranks a cut of chicken before a dish made with it', () => {
+    const ids = searchFoods('chicken', 'en').map((food) => food.id);
+
+    expect(ids.indexOf('chicken-thigh')).toBeLessThan(ids.indexOf('chicken-wrap'));
+  });
+
   it.each(LOCALES)('finds every food first by its own %s name', (locale) => {
     const names = getFoods().map((food) => getFoodText(food, locale).name);
 

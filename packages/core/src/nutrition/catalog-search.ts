@@ -17,7 +17,12 @@ const recipeIndexes: Partial<Record<Locale, SearchIndex<Recipe>>> = {};
 
 function getFoodIndex(locale: Locale): SearchIndex<Food> {
   return (foodIndexes[locale] ??= createSearchIndex(
-    getFoods().map((food) => ({ item: food, ...getFoodText(food, locale), isStaple: food.isStaple })),
+    getFoods().map((food) => ({
+      item: food,
+      ...getFoodText(food, locale),
+      isStaple: food.isStaple,
+      isPrepared: food.group === 'dish' || food.group === 'fastFood',
+    })),
   ));
 }
 

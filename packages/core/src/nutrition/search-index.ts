@@ -7,6 +7,8 @@ export interface SearchEntry<Item> {
   name: string;
   synonyms?: readonly string[];
   isStaple?: boolean;
+  /** A dish made of several foods ranks after the foods themselves. */
+  isPrepared?: boolean;
 }
 
 export interface SearchIndex<Item> {
@@ -16,6 +18,7 @@ export interface SearchIndex<Item> {
 interface IndexedEntry<Item> {
   item: Item;
   isStaple: boolean;
+  isPrepared: boolean;
   /** The name's words, joined by spaces. */
   nameText: string;
   /** The name's terms, joined by spaces. */
@@ -36,11 +39,12 @@ const TYPO_TOLERANCES = [
 
 /** Each weight exceeds the sum of the ones after it. */
 const RANK_WEIGHTS = {
-  exactName: 32,
-  exactStapleSynonym: 16,
-  wholeWordInName: 8,
-  nameMatch: 4,
-  staple: 2,
+  exactName: 64,
+  exactStapleSynonym: 32,
+  wholeWordInName: 16,
+  nameMatch: 8,
+  staple: 4,
+  plain: 2,
   namePrefix: 1,
 };
 
@@ -64,6 +68,7 @@ function calculateRank<Item>(
     (` ${entry.nameKey} `.includes(` ${queryKey} `) ? RANK_WEIGHTS.wholeWordInName : 0) +
     (isNameMatch ? RANK_WEIGHTS.nameMatch : 0) +
     (entry.isStaple ? RANK_WEIGHTS.staple : 0) +
+    (entry.isPrepared ? 0 : RANK_WEIGHTS.plain) +
     (entry.nameText.startsWith(queryText) ? RANK_WEIGHTS.namePrefix : 0)
   );
 }
@@ -78,8 +83,9 @@ export function createSearchIndex<Item>(entries: readonly SearchEntry<Item>[]): 
     entries.map(({ name, synonyms = [] }, id) => ({ id, name, synonyms: synonyms.join(' ') })),
   );
   const indexedEntries: IndexedEntry<Item>[] = entries.map(
-    ({ item, name, synonyms = [], isStaple = false }) => ({
+    ({ item, name, synonyms = [], isStaple = false, isPrepared = false }) => ({
       item,
+      isPrepared,
       isStaple,
       nameText: splitWords(name).join(' '),
       nameKey: listTerms(name).join(' '),

@@ -1,11 +1,13 @@
 import { sumNutrients, type LocalDate } from '@aplomb/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { readRow } from '@/db/reads';
 import { profiles } from '@/db/schema/account';
 import { customFoods, foodEntries, nutritionTargets, shoppingItems } from '@/db/schema/nutrition';
 import { plans } from '@/db/schema/plans';
 import { checkIns } from '@/db/schema/progress';
-import { useLocalQuery } from '@/hooks/use-local-query';
+import { useAccount } from '@/features/auth/use-account';
+import { createLocalQueryOptions, useLocalQuery } from '@/hooks/use-local-query';
 
 import { readCustomFoods } from './custom-foods';
 import { readDiaryDay } from './diary';
@@ -41,12 +43,14 @@ export function useDayIntake(date: LocalDate) {
   });
 }
 
+/** Keeps the previous day's data while date loads, so that switching days shows no skeleton. */
 export function useDiaryDay(date: LocalDate) {
-  return useLocalQuery({
+  const options = createLocalQueryOptions(useAccount(), {
     key: ['diaryDay', date],
     tables: [...MEAL_TABLES, nutritionTargets, customFoods],
     read: (database) => readDiaryDay(database, date),
   });
+  return useQuery({ ...options, placeholderData: keepPreviousData });
 }
 
 export function useShoppingList(weekStart: LocalDate) {

@@ -48,9 +48,7 @@ export function Diary(): ReactNode {
         </QueryState>
         <Button label={t('diary.addFood')} icon={Plus} variant="contrast" onPress={() => openAddFood()} />
       </Card>
-      {date === today && query.data && (
-        <ShortfallNotice meals={query.data.meals} target={query.data.target} />
-      )}
+      {query.data?.date === today && <ShortfallNotice meals={query.data.meals} target={query.data.target} />}
       {MEAL_TYPES.map(
         (mealType) =>
           query.data && (
@@ -58,7 +56,7 @@ export function Diary(): ReactNode {
               key={mealType}
               day={query.data}
               mealType={mealType}
-              isToday={date === today}
+              isToday={query.data.date === today}
               onAddFood={() => openAddFood(mealType)}
               onSwap={openSwapSheet}
             />

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { FoodGroupPicture, RecipePicture } from '../illustrations/pictures';
+import { FoodGlyph, RecipePicture } from '../illustrations/pictures';
 import type { FoodDescription } from './use-food-descriptions';
 
-export function FoodPicture({ food: { picture }, size }: { food: FoodDescription; size: number }): ReactNode {
-  return typeof picture === 'string' ? (
-    <FoodGroupPicture group={picture} size={size} />
-  ) : (
-    <RecipePicture recipe={picture} size={size} />
-  );
+export function FoodPicture({
+  food: { catalogItem },
+  size,
+}: {
+  food: FoodDescription;
+  size: number;
+}): ReactNode {
+  if (catalogItem && 'ingredients' in catalogItem) return <RecipePicture recipe={catalogItem} size={size} />;
+  return <FoodGlyph food={catalogItem} size={size} />;
 }

@@ -4,7 +4,6 @@ import {
   getFoodText,
   getRecipeText,
   type Food,
-  type FoodGroup,
   type NutrientsPer100g,
   type Recipe,
 } from '@aplomb/catalog';
@@ -29,7 +28,7 @@ export interface FoodDescription {
   name: string;
   composition: NutrientsPer100g;
   portion: { grams: number; formatCount: (count: number) => string } | null;
-  picture: Recipe | FoodGroup | 'custom';
+  catalogItem: Food | Recipe | null;
 }
 
 /** servings is null when the amount was entered in grams. */
@@ -71,7 +70,7 @@ export function useFoodDescriptions() {
       name: getFoodText(food, locale).name,
       composition: food,
       portion: { grams: food.portionG, formatCount: (count) => formatPortions(count, food.portionName) },
-      picture: food.group,
+      catalogItem: food,
     };
   }
 
@@ -82,7 +81,7 @@ export function useFoodDescriptions() {
       name: getRecipeText(recipe, locale).name,
       composition,
       portion: { grams: composition.portionG, formatCount: (count) => formatPortions(count, 'serving') },
-      picture: recipe,
+      catalogItem: recipe,
     };
   }
 
@@ -96,7 +95,7 @@ export function useFoodDescriptions() {
       name: food.name,
       composition: food,
       portion: food.portionG === null ? null : { grams: food.portionG, formatCount: formatCustomCount },
-      picture: 'custom',
+      catalogItem: null,
     };
   }
 
@@ -126,7 +125,7 @@ export function useFoodDescriptions() {
           fatPer100g: entry.fatG * scale,
         },
         portion: null,
-        picture: 'custom',
+        catalogItem: null,
       }
     );
   }

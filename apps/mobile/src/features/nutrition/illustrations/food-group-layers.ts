@@ -1,25 +1,7 @@
 import type { FoodGroup } from '@aplomb/catalog';
 
 import { createEllipsePath as ellipse, type Layer } from './geometry';
-import { PALETTE, type PaletteName } from './palette';
-
-export const FOOD_GROUP_VIEW_BOX = '0 0 32 32';
-
-function fillBase(name: PaletteName, path: string): Layer {
-  return { path, color: PALETTE[name].base };
-}
-
-function fillDetail(name: PaletteName, path: string): Layer {
-  return { path, color: PALETTE[name].detail };
-}
-
-function strokeBase(name: PaletteName, path: string, strokeWidth = 1.5): Layer {
-  return { ...fillBase(name, path), strokeWidth };
-}
-
-function strokeDetail(name: PaletteName, path: string, strokeWidth = 1.5): Layer {
-  return { ...fillDetail(name, path), strokeWidth };
-}
+import { fillBase, fillDetail, strokeBase, strokeDetail } from './glyph-layers';
 
 export const FOOD_GROUP_LAYERS: Record<FoodGroup | 'custom', readonly Layer[]> = {
   fruit: [
@@ -29,12 +11,11 @@ export const FOOD_GROUP_LAYERS: Record<FoodGroup | 'custom', readonly Layer[]> =
     strokeDetail('red', 'M7 18Q7 16 9 15.5'),
   ],
   vegetable: [
-    fillBase('lightGreen', 'M12 17H20L19 28H13Z'),
-    fillBase(
-      'leaf',
-      ellipse(9, 14.5, 5.5) + ellipse(16, 10, 6.5) + ellipse(23, 14.5, 5.5) + ellipse(16, 16, 5),
-    ),
-    fillDetail('leaf', ellipse(9, 13.5, 1.1) + ellipse(15, 8, 1.1) + ellipse(21.5, 14, 1.1)),
+    fillBase('leaf', 'M14 18C6 17 3 11 5 4C12 5 16 10 14 18Z'),
+    fillBase('orange', 'M15 18L21 6Q25 4 26 9L21 19Z'),
+    fillBase('red', ellipse(14, 15.5, 4.5)),
+    fillDetail('ochre', 'M4 17H28L25 28H7Z'),
+    strokeBase('ochre', 'M8 21H24M9 24.5H23', 1.2),
   ],
   potato: [
     fillBase('roast', 'M5 22C2 16 8 12 12 10C17 5 25 4 27.5 10C30 17 22 22 18 24.5C13 28 7 27 5 22Z'),

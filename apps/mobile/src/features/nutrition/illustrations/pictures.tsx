@@ -1,10 +1,11 @@
-import type { FoodGroup, Recipe } from '@aplomb/catalog';
+import type { Food, Recipe } from '@aplomb/catalog';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { FOOD_GROUP_LAYERS, FOOD_GROUP_VIEW_BOX } from './food-group-layers';
+import { getFoodGlyph } from './food-glyphs';
 import type { Layer } from './geometry';
+import { GLYPH_VIEW_BOX } from './glyph-layers';
 import { getRecipeLayers, RECIPE_VIEW_BOX } from './recipe-layers';
 
 const GLYPH_TO_TILE_RATIO = 0.66;
@@ -45,17 +46,14 @@ export function RecipePicture({ recipe, size }: { recipe: Recipe; size: number }
   return <Drawing layers={getRecipeLayers(recipe)} viewBox={RECIPE_VIEW_BOX} size={size} />;
 }
 
-export function FoodGroupPicture({ group, size }: { group: FoodGroup | 'custom'; size: number }): ReactNode {
+/** food is null for a food that is not in the catalog. */
+export function FoodGlyph({ food, size }: { food: Food | null; size: number }): ReactNode {
   return (
     <View
       className="items-center justify-center rounded-full bg-raised"
       style={{ width: size, height: size }}
     >
-      <Drawing
-        layers={FOOD_GROUP_LAYERS[group]}
-        viewBox={FOOD_GROUP_VIEW_BOX}
-        size={size * GLYPH_TO_TILE_RATIO}
-      />
+      <Drawing layers={getFoodGlyph(food)} viewBox={GLYPH_VIEW_BOX} size={size * GLYPH_TO_TILE_RATIO} />
     </View>
   );
 }

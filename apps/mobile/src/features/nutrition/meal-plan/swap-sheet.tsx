@@ -39,6 +39,7 @@ function Alternatives({ meal, slotKcal, onSwapped }: Slot & { onSwapped: () => v
   const [isExpanded, setIsExpanded] = useState(false);
   const alternatives = listMealAlternatives(meal, slotKcal, usePreferences().dietaryRestrictions);
   const shownAlternatives = isExpanded ? alternatives : alternatives.slice(0, INITIAL_ALTERNATIVE_COUNT);
+  const formatDifference = (difference: number) => (difference === 0 ? '±0' : formatSigned(difference));
 
   function swapMeal({ recipe, servings }: MealAlternative) {
     write({ ...meal, recipe, servings }, () => {
@@ -65,8 +66,8 @@ function Alternatives({ meal, slotKcal, onSwapped }: Slot & { onSwapped: () => v
           title={getRecipeText(alternative.recipe, locale).name}
           hint={formatPortions(alternative.servings, 'serving')}
           value={[
-            t('units.kcal', { amount: formatSigned(alternative.kcalDifference) }),
-            t('swap.proteinDifference', { amount: formatSigned(alternative.proteinDifferenceG) }),
+            t('units.kcal', { amount: formatDifference(alternative.kcalDifference) }),
+            t('swap.proteinDifference', { amount: formatDifference(alternative.proteinDifferenceG) }),
           ].join('\n')}
           right={false}
           onPress={() => swapMeal(alternative)}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormat } from '@/i18n/use-format';
 
-import { FoodGroupPicture } from '../illustrations/pictures';
+import { FoodGlyph } from '../illustrations/pictures';
 import { useNutritionFormat } from '../use-nutrition-format';
 
 const KITCHEN_MEASURES: readonly PortionName[] = ['piece', 'slice', 'clove', 'can', 'tablespoon', 'teaspoon'];
@@ -29,7 +29,7 @@ export function IngredientList({ recipe, servings }: { recipe: Recipe; servings:
         return (
           <ListRow
             key={foodId}
-            left={<FoodGroupPicture group={food.group} size={36} />}
+            left={<FoodGlyph food={food} size={36} />}
             title={getFoodText(food, locale).name}
             hint={
               portionCount > 0

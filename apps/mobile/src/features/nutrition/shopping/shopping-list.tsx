@@ -19,7 +19,7 @@ import { useServices } from '@/services/services';
 
 import { useShoppingList } from '../data/queries';
 import { saveShoppingCheck } from '../data/shopping-list';
-import { FoodGroupPicture } from '../illustrations/pictures';
+import { FoodGlyph } from '../illustrations/pictures';
 import { SectionScrollView } from '../section-scroll-view';
 import { usePaidWrite } from '../use-paid-write';
 import { resolveWeekStart, WeekSelector, type WeekChoice } from '../week-selector';
@@ -38,7 +38,7 @@ function ShoppingRow({ line, onToggle }: { line: ShoppingLine; onToggle: () => v
       className="min-h-14 flex-row items-center gap-3 border-b border-rule py-1.5"
     >
       <SelectionMark role="checkbox" isSelected={checked} />
-      <FoodGroupPicture group={food.group} size={36} />
+      <FoodGlyph food={food} size={36} />
       <View className="flex-1">
         <Text variant="rowTitle" tone={tone} className={checked ? 'line-through' : undefined}>
           {name}

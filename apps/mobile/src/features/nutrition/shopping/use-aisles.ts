@@ -6,7 +6,9 @@ import { useFormat } from '@/i18n/use-format';
 
 import { useNutritionFormat } from '../use-nutrition-format';
 
-const COUNTED_PORTIONS: readonly PortionName[] = ['piece', 'slice', 'can', 'clove'];
+const COUNTED_PORTIONS: readonly PortionName[] = ['piece', 'slice', 'can'];
+/** Smaller pieces, such as olives, are bought by weight. */
+const MIN_COUNTED_PORTION_G = 25;
 
 export interface ShoppingLine extends ShoppingListItem {
   name: string;
@@ -37,9 +39,10 @@ export function useAisles(items: readonly ShoppingListItem[]): AisleGroup[] {
       ...item,
       name: getFoodText(item.food, locale).name,
       weight: formatBulkWeight(item.grams),
-      countHint: COUNTED_PORTIONS.includes(portionName)
-        ? t('about', { amount: formatPortions(Math.ceil(item.grams / portionG), portionName) })
-        : undefined,
+      countHint:
+        COUNTED_PORTIONS.includes(portionName) && portionG >= MIN_COUNTED_PORTION_G
+          ? t('about', { amount: formatPortions(Math.ceil(item.grams / portionG), portionName) })
+          : undefined,
     };
   });
   return AISLES.map((aisle) => ({
