@@ -53,7 +53,7 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
       pitch: -32,
       neck: 12,
       arms: { at: [0.2, 0.92, 0], grip: 'bar', thumb: [-0.3, 0.6, -0.6], wrist: -25, elbow: [0.4, -1, 0] },
-      legs: { at: [0.13, 0, 0.3] },
+      legs: { at: [0.13, 0, 0.27] },
     },
     steps: [
       {
@@ -66,7 +66,7 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
       },
     ],
     end: {
-      ...anchorShoulders(0.92, 0.29, 0.13),
+      ...anchorShoulders(0.92, 0.275, 0.12),
       pitch: 32,
       neck: -14,
       arms: { at: [0.27, 0.92, 0], thumb: [-0.2, 0, 1], wrist: 30, elbow: [0.2, 0, -1] },
@@ -79,7 +79,7 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
     props: createRings(0.5),
     start: mergeLayers(HANGING, {
       arms: { at: [0.22, BAR_HEIGHT, 0], thumb: [-0.5, 0, -1], wrist: -25, elbow: [0.4, -0.2, 1] },
-      legs: { aim: 20, flexion: 70 },
+      legs: { aim: 32, flexion: 70 },
     }),
     steps: [
       {
@@ -128,7 +128,7 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
     start: mergeLayers(HANGING, {
       anchors: { shoulders: { z: -0.08 } },
       arms: { at: [0.28, BAR_HEIGHT, 0] },
-      legs: { aim: 10, flexion: 60 },
+      legs: { aim: 30, flexion: 70 },
     }),
     steps: [
       {
@@ -136,9 +136,8 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
         pitch: -26,
         spine: 12,
         arms: { flexion: undefined, elbow: [0.6, -1, -0.3] },
-        legs: { aim: 48, flexion: 14 },
-        seconds: 0.7,
-        isWaypoint: true,
+        legs: { aim: 46, flexion: 20 },
+        seconds: 0.8,
       },
       {
         ...anchorShoulders(BAR_HEIGHT, 0.31, 0.02),
@@ -146,8 +145,8 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
         spine: 22,
         neck: -16,
         arms: { wrist: 30, elbow: [0.6, 0, -1] },
-        legs: { aim: 30 },
-        seconds: 0.55,
+        legs: { aim: 28, flexion: 12 },
+        seconds: 0.6,
         isWaypoint: true,
       },
     ],

@@ -63,7 +63,7 @@ export const DIP_DEMOS: Record<string, Demo> = {
       pitch: 12,
       anchors: { shoulders: { z: 0.03 } },
       arms: { at: [0.28, 0.8, 0] },
-      legs: { at: [0.09, 0, -0.4], pitch: 62 },
+      legs: { at: [0.09, 0, -0.36], pitch: 66 },
     },
     end: {
       anchors: { shoulders: { z: 0.15 } },

@@ -119,9 +119,9 @@ export const HANDSTAND_DEMOS: Record<string, Demo> = {
     }),
     steps: [
       {
-        pitch: 174,
-        leftLeg: { ...STRAIGHT_LEGS, raise: 70 },
-        rightLeg: { raise: -14 },
+        pitch: 168,
+        leftLeg: { ...STRAIGHT_LEGS, raise: 55 },
+        rightLeg: { raise: 2 },
         seconds: 0.75,
         isWaypoint: true,
       },

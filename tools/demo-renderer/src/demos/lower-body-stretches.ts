@@ -119,7 +119,7 @@ export const LOWER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
     props: createWall(0.6),
     start: {
       pitch: 14,
-      anchors: { pelvis: { z: -0.1 } },
+      anchors: { pelvis: { z: -0.08 } },
       arms: { ...HANDS_ON_WALL, at: [0.24, 1.34, 0.6], elbow: [0.4, -1, 0] },
       leftLeg: { at: [0.11, 0, -0.3], flexion: 4 },
       rightLeg: { at: [0.12, 0, 0.32] },

@@ -63,7 +63,6 @@ export const LUNGE_DEMOS: Record<string, Demo> = {
         anchors: { pelvis: { y: 0.78, z: -0.27 } },
         rightLeg: { at: [0.12, 0, -0.8], pitch: 58, lift: 0.08 },
         seconds: 0.85,
-        isWaypoint: true,
       },
     ],
     end: { anchors: { pelvis: { y: 0.51, z: -0.37 } }, rightLeg: { pitch: 76 }, seconds: 0.75 },

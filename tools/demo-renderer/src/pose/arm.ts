@@ -74,7 +74,7 @@ function pinArm(arm: PinnedArm, trunk: Trunk, shoulder: Vector3, previous?: Limb
   const { hand, offset, curl } = orientPinnedHand(arm, space.rotation, forearmDirection);
   const target = contact.clone().sub(rotateVector(offset, hand));
   const pole = toVector(arm.elbow).applyQuaternion(trunk.chest.rotation);
-  return { ...reachTarget(ARM, shoulder, target, pole), hand, curl, contact, target };
+  return { ...reachTarget(ARM, shoulder, target, pole, arm.flexion), hand, curl, contact, target };
 }
 
 function poseGirdle(pose: TrunkPose, trunk: Trunk, arm?: Limb) {

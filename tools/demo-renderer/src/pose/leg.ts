@@ -39,7 +39,7 @@ function pinLeg(leg: PinnedLeg, hip: Vector3): PosedLeg {
   const hinge = rotateVector(X_AXIS, rotateY(leg.yaw + leg.kneeOut));
   const pole = target.clone().sub(hip).cross(hinge);
   const toeExtension = leg.on === 'ball' ? MathUtils.clamp(leg.pitch, 0, MAX_TOE_EXTENSION) : 0;
-  return { ...reachTarget(LEG, hip, target, pole), foot, toeExtension, target };
+  return { ...reachTarget(LEG, hip, target, pole, leg.flexion), foot, toeExtension, target };
 }
 
 export function poseLeg(leg: Leg, trunk: Trunk): PosedLeg {

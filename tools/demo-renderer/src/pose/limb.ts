@@ -42,9 +42,18 @@ export function createLimb(shape: LimbShape, root: Vector3, upper: Quaternion, f
   return { root, joint, end, upper, lower, flexion };
 }
 
-/** Two-bone inverse kinematics. The elbow or knee points towards `pole`. */
-export function reachTarget(shape: LimbShape, root: Vector3, target: Vector3, pole: Vector3): Limb {
-  const flexion = getFlexion(shape, root.distanceTo(target));
+/**
+ * Two-bone inverse kinematics. The elbow or knee points towards `pole`.
+ * A given `flexion` is kept even if the end then misses the target: near full extension, an error of one
+ * millimetre in distance would otherwise move the joint by centimetres and make it jitter.
+ */
+export function reachTarget(
+  shape: LimbShape,
+  root: Vector3,
+  target: Vector3,
+  pole: Vector3,
+  flexion = getFlexion(shape, root.distanceTo(target)),
+): Limb {
   const radians = MathUtils.degToRad(flexion);
   const rootAngle = Math.atan2(
     shape.lowerLength * Math.sin(radians),
