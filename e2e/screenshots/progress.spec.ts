@@ -15,6 +15,10 @@ test('progress with ten weeks of history', async ({ app, page }) => {
   await app.expectText('progress:weight.status.onTrack.label');
   await app.capture('progress-1-tab');
   await app.pressButton('progress:calendar.previousMonth');
+  await page
+    .getByRole('button', { name: new RegExp(`, ${app.t('progress:calendar.status.done')}$`) })
+    .first()
+    .waitFor();
   await scrollToText(app, 'progress:calendar.title');
   await app.capture('progress-2-calendar');
   await scrollToText(app, 'progress:comparison.title');
@@ -82,7 +86,7 @@ test('progress after a year', async ({ app }) => {
 });
 
 for (const kind of ['free', 'expired'] as const) {
-  test(`progress of a ${kind} account`, async ({ app }) => {
+  test(`progress when ${kind}`, async ({ app }) => {
     await app.signIn(kind);
     await app.openTab('progress');
     await app.expectText('progress:weight.projectedRange');

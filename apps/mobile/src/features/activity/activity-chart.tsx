@@ -15,6 +15,7 @@ import { Card } from '@/components/ui/card';
 import { useToday } from '@/hooks/use-today';
 import { useFormat } from '@/i18n/use-format';
 
+const DAYS_PER_DATE_LABEL = 9;
 const METRIC_COLORS = { steps: 'accent', activeKcal: 'info' } as const;
 
 interface ActivityChartProps {
@@ -37,7 +38,7 @@ export function ActivityChart({ activityDays, metric, dayCount }: ActivityChartP
 
   function getBarLabel(date: LocalDate, index: number): string | undefined {
     if (dayCount === DAYS_PER_WEEK) return formatDate(date, 'weekdayNarrow');
-    return (dayCount - 1 - index) % DAYS_PER_WEEK === 0 ? formatDate(date, 'short') : undefined;
+    return (dayCount - 1 - index) % DAYS_PER_DATE_LABEL === 0 ? formatDate(date, 'short') : undefined;
   }
 
   const detail = selectedDay && {

@@ -8,6 +8,8 @@ import type { Profile } from '@/db/schema/account';
 import { checkIns, type CheckIn } from '@/db/schema/progress';
 import { readDayOneDate, readLatestCheckIn } from '@/features/check-in/check-in-queries';
 
+import { getChartDates } from './chart-period';
+
 export interface BodyProgress {
   profile: Profile;
   dayOne: DatedWeight;
@@ -15,6 +17,8 @@ export interface BodyProgress {
   current: DatedWeight;
   latestCheckIn: CheckIn | null;
   latestPhotoCheckIn: CheckIn | null;
+  /** The check-ins of the chart period that the tab opens on, oldest first. */
+  quarterCheckIns: CheckIn[];
 }
 
 /** Null before onboarding has made a profile and a plan. */
@@ -27,7 +31,10 @@ export async function readBodyProgress(database: Queryable): Promise<BodyProgres
   ]);
   if (!profile || dayOneDate === null) return null;
   const dayOne = { date: dayOneDate, weightKg: profile.startWeightKg };
-  return { profile, dayOne, current: latestCheckIn ?? dayOne, latestCheckIn, latestPhotoCheckIn };
+  const current = latestCheckIn ?? dayOne;
+  const { startDate } = getChartDates('quarter', dayOneDate, current.date);
+  const quarterCheckIns = await readCheckInsSince(database, startDate);
+  return { profile, dayOne, current, latestCheckIn, latestPhotoCheckIn, quarterCheckIns };
 }
 
 export function readCheckInsSince(database: Queryable, startDate: LocalDate): Promise<CheckIn[]> {

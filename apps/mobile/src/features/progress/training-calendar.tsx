@@ -1,11 +1,12 @@
 import { addMonths, getMonthEnd, getMonthStart, type LocalDate } from '@aplomb/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconButton } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { DayStatusMark } from '@/features/plan/day-status-mark';
@@ -59,11 +60,12 @@ export function TrainingCalendar({ dayOneDate }: { dayOneDate: LocalDate }): Rea
           {formatDate(monthStart, 'monthYear')}
         </Text>
         {monthOffset !== 0 && (
-          <Button
-            variant="link"
-            label={t('calendar.today')}
+          <IconButton
+            icon={RotateCcw}
+            variant="outline"
+            tone="accent"
+            label={t('calendar.currentMonth')}
             onPress={() => setMonthOffset(0)}
-            className="px-1"
           />
         )}
         <IconButton

@@ -9,7 +9,7 @@ import type { WeeklyVolume } from '@/features/training/weekly-volume';
 import { useFormat } from '@/i18n/use-format';
 
 const METRICS = ['setCount', 'sessionCount'] as const;
-const WEEKS_PER_LABEL = 3;
+const WEEKS_PER_LABEL = 4;
 
 /** weeks is oldest first and ends with the current week. */
 export function VolumeCard({ weeks }: { weeks: readonly WeeklyVolume[] }): ReactNode {

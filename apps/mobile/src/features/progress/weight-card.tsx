@@ -30,7 +30,7 @@ export function WeightCard({ progress, projection, measurements }: WeightCardPro
   return (
     <Card variant="featured">
       <WeightSummary progress={progress} projection={weightProjection} />
-      <QueryState query={query} skeletonHeights={[226]}>
+      <QueryState query={query} skeletonHeights={[238]}>
         {(checkIns) => (
           <WeightChart
             key={period}
