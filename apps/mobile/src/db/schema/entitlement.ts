@@ -9,7 +9,7 @@ export const entitlementSchema = v.object({
   expiresAt: v.nullable(timestampSchema),
   renews: v.boolean(),
   isTrialAvailable: v.boolean(),
-  firstEntitledAt: v.nullish(timestampSchema),
+  firstEntitledAt: v.nullable(timestampSchema),
 });
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 

@@ -1,9 +1,9 @@
 import { getDisplayUnit, toDisplayValue, WAIST_CM_RANGE, WEIGHT_KG_RANGE, type Quantity } from '@aplomb/core';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
+import { createResolver } from '@/components/ui/create-resolver';
 import type { CheckIn } from '@/db/schema/progress';
 import { allowBlank, useFieldSchemas } from '@/i18n/use-field-schemas';
 import { useFormat } from '@/i18n/use-format';
@@ -57,7 +57,7 @@ export function useCheckInForm(editedCheckIn: CheckIn | null) {
   });
 
   return useForm<CheckInFields, unknown, CheckInValues>({
-    resolver: valibotResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: {
       weightKg: toText(editedCheckIn?.weightKg, 'weight'),
       waistCm: toText(editedCheckIn?.waistCm, 'length'),

@@ -15,10 +15,10 @@ import {
   WEIGHT_KG_RANGE,
   type LocalDate,
 } from '@aplomb/core';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { createResolver } from '@/components/ui/create-resolver';
 import type { Profile } from '@/db/schema/account';
 import { useToday } from '@/hooks/use-today';
 import type { Formatter } from '@/i18n/formatter';
@@ -167,7 +167,7 @@ export function useProfileForm({ profile, initialInput }: ProfileFormOptions): P
   const format = useFormat();
   const today = useToday();
   return useForm({
-    resolver: valibotResolver(useProfileSchema(profile)),
+    resolver: createResolver(useProfileSchema(profile)),
     defaultValues: initialInput ?? toProfileInput(profile, format, today),
   });
 }

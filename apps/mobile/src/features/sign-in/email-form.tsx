@@ -1,8 +1,8 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { createResolver } from '@/components/ui/create-resolver';
 import { ApiError } from '@/api/errors';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-field';
@@ -27,7 +27,7 @@ export function EmailForm({
     email: v.pipe(v.string(), v.trim(), v.toLowerCase(), v.regex(EMAIL_PATTERN, t('email.invalid'))),
   });
   const { control, handleSubmit, setError } = useForm({
-    resolver: valibotResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: { email: initialEmail },
   });
 

@@ -1,5 +1,4 @@
 import { MACROS } from '@aplomb/core';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,6 +7,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createResolver } from '@/components/ui/create-resolver';
 import { Button, IconButton } from '@/components/ui/button';
 import { FormNumberField, FormTextField } from '@/components/ui/form-field';
 import { goBack, Header } from '@/components/ui/header';
@@ -60,7 +60,7 @@ function CustomFoodForm({ food }: { food: CustomFood | undefined }): ReactNode {
   const [outcome, setOutcome] = useState<'created' | 'updated' | 'deleted' | null>(null);
   const { control, handleSubmit, formState } = useForm<CustomFoodInput, unknown, CustomFoodValues>({
     defaultValues: useInitialInput(food),
-    resolver: valibotResolver(useCustomFoodSchema()),
+    resolver: createResolver(useCustomFoodSchema()),
   });
   const { field: basisField } = useController({ control, name: 'basis' });
   const gramSymbol = t('units.gramSymbol');

@@ -26,7 +26,7 @@ export function EquipmentStep(): ReactNode {
           <OptionRow
             key={equipment}
             role="checkbox"
-            left={<ExercisePoster exerciseId={exampleExerciseId} className="w-20" />}
+            left={<ExercisePoster exerciseId={exampleExerciseId} className="-my-1.5 w-20" />}
             title={t(`common:equipment.${equipment}`)}
             hint={t(`equipmentHints.${equipment}`)}
             isSelected={ownedEquipment.includes(equipment)}

@@ -2,25 +2,50 @@ import { WEEKDAYS_FROM_MONDAY } from '@aplomb/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { mergeClasses } from '@/components/ui/merge-classes';
 import { Notice } from '@/components/ui/notice';
-import { OptionRow } from '@/components/ui/option-row';
+import { SelectionMark } from '@/components/ui/option-row';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/i18n/use-format';
 import { updateAnswers, useOnboardingDraft } from '../draft-store';
 import { goToNextStep, StepFrame } from '../step-frame';
 import { toggleItem } from '../toggle-item';
 
+function WeekdayTile({ weekday }: { weekday: number }): ReactNode {
+  const name = useFormat().formatWeekday(weekday, 'weekday');
+  const weekdays = useOnboardingDraft((draft) => draft.weekdays);
+  const isSelected = weekdays.includes(weekday);
+  return (
+    <Touchable
+      role="checkbox"
+      label={name}
+      aria-checked={isSelected}
+      onPress={() => updateAnswers({ weekdays: toggleItem(weekdays, weekday) })}
+      className={mergeClasses(
+        'min-h-16 w-[48.5%] flex-row items-center gap-2.5 rounded-xl border px-3',
+        isSelected ? 'border-accent bg-accent/5' : 'border-rule bg-card',
+      )}
+    >
+      <SelectionMark role="checkbox" isSelected={isSelected} />
+      <Text
+        variant="heading"
+        tone={isSelected ? 'accent' : 'foreground'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="flex-1 pt-0.5"
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function WeekdaysStep(): ReactNode {
   const { t } = useTranslation('onboarding');
-  const { formatWeekday } = useFormat();
   const { weekdays, sessionsPerWeek } = useOnboardingDraft();
   const [wasBlocked, setWasBlocked] = useState(false);
   const missingDayCount = sessionsPerWeek - weekdays.length;
-
-  function getWeekdayName(weekday: number): string {
-    const name = formatWeekday(weekday, 'weekday');
-    return name.charAt(0).toUpperCase() + name.slice(1);
-  }
 
   return (
     <StepFrame
@@ -44,15 +69,9 @@ export function WeekdaysStep(): ReactNode {
         )
       }
     >
-      <View>
+      <View className="flex-row flex-wrap justify-between gap-y-2.5">
         {WEEKDAYS_FROM_MONDAY.map((weekday) => (
-          <OptionRow
-            key={weekday}
-            role="checkbox"
-            title={getWeekdayName(weekday)}
-            isSelected={weekdays.includes(weekday)}
-            onPress={() => updateAnswers({ weekdays: toggleItem(weekdays, weekday) })}
-          />
+          <WeekdayTile key={weekday} weekday={weekday} />
         ))}
       </View>
     </StepFrame>
