@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -18,6 +19,7 @@ ALGORITHM = "HS256"
 AUDIENCE = "aplomb:api"
 TOKEN_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
+VERIFIED_TOKEN_CACHE_SIZE = 10_000
 
 SELECT_TOKEN = select(User, AuthToken.expires_at).join(AuthToken).where(AuthToken.id == bindparam("token_id"))
 
@@ -35,13 +37,17 @@ def issue_token(session: AsyncSession, settings: Settings, user_id: UUID) -> str
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), ALGORITHM)
 
 
-async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Authentication:
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_signature(token: str, secret: str) -> UUID:
+    """Return the token's id. Caching is safe because expiry and revocation are checked in the database."""
     try:
-        claims = jwt.decode(token, settings.jwt_secret.get_secret_value(), [ALGORITHM], audience=AUDIENCE)
+        return UUID(jwt.decode(token, secret, [ALGORITHM], audience=AUDIENCE)["jti"])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
 
-    token_id = UUID(claims["jti"])
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Authentication:
+    token_id = verify_signature(token, settings.jwt_secret.get_secret_value())
     row = (await session.execute(SELECT_TOKEN, {"token_id": token_id})).one_or_none()
     now = datetime.now(UTC)
     if row is None or row.expires_at <= now:
