@@ -5,10 +5,14 @@ from collections.abc import Awaitable, Callable, Iterable
 from dataclasses import dataclass
 from datetime import UTC, timedelta
 
+import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select
 
 from aplomb.context import AppContext
+from aplomb.database import is_connection_error
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -23,9 +27,14 @@ class Job:
 async def run_exclusively(job: Job, context: AppContext) -> None:
     """Run `job`, unless another process is running it."""
     lock_key = zlib.crc32(job.name.encode())
-    async with context.session_factory.begin() as session:
-        if await session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
-            await job.run(context)
+    try:
+        async with context.session_factory.begin() as session:
+            if await session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+                await job.run(context)
+    except Exception as error:
+        if not is_connection_error(error):
+            raise
+        logger.warning("job_interrupted", job=job.name, error=repr(error))
 
 
 def create_scheduler(jobs: Iterable[Job], context: AppContext) -> AsyncIOScheduler:

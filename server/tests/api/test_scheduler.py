@@ -1,6 +1,8 @@
 import asyncio
 from datetime import timedelta
 
+from structlog.testing import capture_logs
+
 from aplomb.scheduler import Job, run_exclusively
 
 
@@ -22,6 +24,16 @@ async def test_job_is_skipped_while_another_process_runs_it(context):
     await first_run
 
     assert runs == ["run"]
+
+
+async def test_lost_connection_is_logged_as_warning(context):
+    async def run(_context):
+        raise ConnectionRefusedError
+
+    with capture_logs() as entries:
+        await run_exclusively(Job("example", timedelta(minutes=1), run), context)
+
+    assert [(entry["log_level"], entry["event"]) for entry in entries] == [("warning", "job_interrupted")]
 
 
 async def test_lock_is_released_after_each_run(context):
