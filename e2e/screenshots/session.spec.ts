@@ -58,7 +58,7 @@ test('a whole session', async ({ app, page }) => {
   await app.capture('session-06-overview');
   await app.pressButton('common:actions.close');
   await app.pressButton('session:header.minimize');
-  await page.goto('/');
+  await app.pressButton('common:actions.back');
   await app.openTab('plan');
   await app.capture('session-07-resume-bar');
   await pressButtonContaining(app, /3\/\d+ s/);
@@ -122,7 +122,7 @@ test('history and achievements', async ({ app, page }) => {
   await app.capture('achievements-3-locked');
 });
 
-test('empty and expired history', async ({ app, page }) => {
+test('empty history and achievements', async ({ app, page }) => {
   await app.signIn('free');
   await page.goto('/history');
   await app.expectText('history:empty.title');
@@ -133,7 +133,9 @@ test('empty and expired history', async ({ app, page }) => {
   await page.goto('/achievements');
   await app.expectText('achievements:categories.volume');
   await app.capture('achievements-4-empty');
+});
 
+test('expired history', async ({ app, page }) => {
   await app.signIn('expired');
   await page.goto('/history');
   await pressButtonContaining(app, /\+\d+\sXP/);

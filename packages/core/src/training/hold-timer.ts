@@ -10,7 +10,12 @@ export const holdTimerSchema = v.object({
   /** The measured seconds of each finished side. */
   sideResults: v.array(v.number()),
   clock: v.variant('status', [
-    v.object({ status: v.literal('running'), leadInEndsAt: v.number(), endsAt: v.number() }),
+    v.object({
+      status: v.literal('running'),
+      leadInMs: v.number(),
+      leadInEndsAt: v.number(),
+      endsAt: v.number(),
+    }),
     v.object({ status: v.literal('paused'), remainingMs: v.number() }),
   ]),
 });
@@ -18,8 +23,9 @@ export const holdTimerSchema = v.object({
 /** Timestamps are epoch milliseconds, so the timer stays correct while JavaScript is suspended. */
 export type HoldTimer = v.InferOutput<typeof holdTimerSchema>;
 
-function createRunningClock(leadInEndsAt: number, remainingMs: number): HoldTimer['clock'] {
-  return { status: 'running', leadInEndsAt, endsAt: leadInEndsAt + remainingMs };
+function createRunningClock(now: number, leadInMs: number, remainingMs: number): HoldTimer['clock'] {
+  const leadInEndsAt = now + leadInMs;
+  return { status: 'running', leadInMs, leadInEndsAt, endsAt: leadInEndsAt + remainingMs };
 }
 
 function getRemainingMs({ clock }: HoldTimer, now: number): number {
@@ -32,7 +38,7 @@ export function startHoldTimer(goalSeconds: number, sideCount: number, now: numb
     goalSeconds,
     sideCount,
     sideResults: [],
-    clock: createRunningClock(now + LEAD_IN_MS, goalSeconds * 1000),
+    clock: createRunningClock(now, LEAD_IN_MS, goalSeconds * 1000),
   };
 }
 
@@ -42,7 +48,7 @@ export function pauseHoldTimer(timer: HoldTimer, now: number): HoldTimer {
 
 export function resumeHoldTimer(timer: HoldTimer, now: number): HoldTimer {
   if (timer.clock.status === 'running') return timer;
-  return { ...timer, clock: createRunningClock(now + LEAD_IN_MS, timer.clock.remainingMs) };
+  return { ...timer, clock: createRunningClock(now, LEAD_IN_MS, timer.clock.remainingMs) };
 }
 
 /** Records the whole seconds held on the current side and starts the lead-in of the next. */
@@ -51,7 +57,7 @@ export function endHoldSide(timer: HoldTimer, now: number): HoldTimer {
   return {
     ...timer,
     sideResults: [...timer.sideResults, heldSeconds],
-    clock: createRunningClock(now + SIDE_CHANGE_MS, timer.goalSeconds * 1000),
+    clock: createRunningClock(now, SIDE_CHANGE_MS, timer.goalSeconds * 1000),
   };
 }
 

@@ -16,7 +16,7 @@ import { useFormatSets } from '@/features/training/use-format-sets';
 import { usePersonalRecords } from '@/features/training/use-personal-records';
 import { useFormat } from '@/i18n/use-format';
 
-const RECENT_SESSION_COUNT = 8;
+const RECENT_SESSION_COUNT = 5;
 
 export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactNode {
   const { t } = useTranslation('history');

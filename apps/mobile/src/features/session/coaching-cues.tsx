@@ -23,7 +23,7 @@ export function CoachingCues({ cues, isCompact, firstIndex }: CoachingCuesProps)
     return (
       <View className={`gap-1.5 ${RULE_CLASSES}`}>
         {cues.map((cue) => (
-          <Text key={cue} tone="muted" className="text-[14px] leading-[19px]">
+          <Text key={cue} tone="muted" className="leading-[20px]">
             {cue}
           </Text>
         ))}

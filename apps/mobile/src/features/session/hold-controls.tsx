@@ -13,42 +13,52 @@ import type { PlayerControls } from './player-controls';
 import { SquareButton } from './square-button';
 import { useIsCompact } from './use-is-compact';
 
-interface HoldProps extends PlayerControls {
+interface HoldControlsProps extends PlayerControls {
   hold: HoldTimer;
 }
 
-interface RunningHoldProps extends HoldProps {
-  leadInEndsAt: number;
-  endsAt: number;
-  size: number;
+interface HoldClockProps extends HoldControlsProps {
+  isLeadIn: boolean;
+  onLeadInEnd: (leadInEndsAt: number) => void;
 }
 
-function RunningHold({ hold, leadInEndsAt, endsAt, size, dispatch, playCue }: RunningHoldProps): ReactNode {
+function HoldClock({ hold, isLeadIn, onLeadInEnd, dispatch, playCue }: HoldClockProps): ReactNode {
   const { t } = useTranslation('session');
-  const [leadInMs, setLeadInMs] = useState(() => leadInEndsAt - Date.now());
+  const size = useIsCompact() ? 156 : 200;
+  const { clock } = hold;
   const goalMs = hold.goalSeconds * 1000;
   const sideNumber = hold.sideResults.length + 1;
 
-  if (leadInMs > 0) {
-    const isSideChange = sideNumber > 1 && endsAt - leadInEndsAt === goalMs;
+  if (clock.status === 'paused') {
+    return (
+      <PausedCountdown
+        remainingMs={clock.remainingMs}
+        durationMs={goalMs}
+        caption={t('hold.paused')}
+        size={size}
+      />
+    );
+  }
+  if (isLeadIn) {
+    const isSideChange = sideNumber > 1 && clock.endsAt - clock.leadInEndsAt === goalMs;
     return (
       <Countdown
-        key="leadIn"
+        key={clock.leadInEndsAt}
         isLeadIn
-        endsAt={leadInEndsAt}
-        durationMs={leadInMs}
+        endsAt={clock.leadInEndsAt}
+        durationMs={clock.leadInMs}
         caption={isSideChange ? t('hold.switchSides') : t('hold.getReady')}
         size={size}
         endCue="holdStarted"
         playCue={playCue}
-        onEnd={() => setLeadInMs(0)}
+        onEnd={() => onLeadInEnd(clock.leadInEndsAt)}
       />
     );
   }
   return (
     <Countdown
-      key="hold"
-      endsAt={endsAt}
+      key={clock.endsAt}
+      endsAt={clock.endsAt}
       durationMs={goalMs}
       caption={hold.sideCount > 1 ? t('hold.side', { number: sideNumber }) : t('hold.running')}
       size={size}
@@ -59,32 +69,18 @@ function RunningHold({ hold, leadInEndsAt, endsAt, size, dispatch, playCue }: Ru
   );
 }
 
-export function HoldControls(props: HoldProps): ReactNode {
+export function HoldControls(props: HoldControlsProps): ReactNode {
   const { hold, dispatch } = props;
   const { clock } = hold;
   const { t } = useTranslation('session');
-  const size = useIsCompact() ? 148 : 184;
+  const [lastLeadInEndedAt, setLastLeadInEndedAt] = useState<number | null>(null);
+  const isLeadIn = clock.status === 'running' && clock.leadInEndsAt !== lastLeadInEndedAt;
   const isLastSide = hold.sideResults.length + 1 === hold.sideCount;
 
   return (
     <>
-      <View className="items-center">
-        {clock.status === 'paused' ? (
-          <PausedCountdown
-            remainingMs={clock.remainingMs}
-            durationMs={hold.goalSeconds * 1000}
-            caption={t('hold.paused')}
-            size={size}
-          />
-        ) : (
-          <RunningHold
-            key={clock.leadInEndsAt}
-            {...props}
-            leadInEndsAt={clock.leadInEndsAt}
-            endsAt={clock.endsAt}
-            size={size}
-          />
-        )}
+      <View className="items-center pb-1">
+        <HoldClock {...props} isLeadIn={isLeadIn} onLeadInEnd={setLastLeadInEndedAt} />
       </View>
       <View className="flex-row gap-2">
         <SquareButton
@@ -108,6 +104,7 @@ export function HoldControls(props: HoldProps): ReactNode {
         <Button
           label={isLastSide ? t('hold.stop') : t('hold.nextSide')}
           variant="tinted"
+          isDisabled={isLeadIn}
           className="flex-1"
           onPress={() => dispatch({ type: 'endHoldSide' })}
         />

@@ -73,10 +73,14 @@ export function RestStep({ session, rest, set, onSwap, dispatch, playCue }: Rest
         <View accessible className="flex-1 gap-0.5">
           <Text variant="overline">{t('rest.next')}</Text>
           <Text variant="heading">{name}</Text>
-          <Text
-            variant="data"
-            tone="accent"
-          >{`${positionLabel} · ${formatAmount(set.target, set.exerciseId)}`}</Text>
+          <View className="flex-row flex-wrap gap-x-3">
+            <Text variant="data" tone="muted">
+              {positionLabel}
+            </Text>
+            <Text variant="data" tone="accent">
+              {formatAmount(set.target, set.exerciseId)}
+            </Text>
+          </View>
         </View>
         <IconButton icon={ArrowLeftRight} tone="muted" label={t('swap.open')} onPress={onSwap} />
       </Card>

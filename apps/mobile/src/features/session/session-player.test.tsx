@@ -257,11 +257,13 @@ describe('a session', () => {
     await pressButton('Finish now');
 
     expect(await screen.findByText(/4 of 12 sets earn 40 XP\. 2 more sets/)).toBeOnTheScreen();
+    await pressButton('Keep training');
   });
 
   it('stays open after going back, and the bar on the tabs returns to it', async () => {
     await renderPlayer({ loggedSetCount: 7 });
     await pressButton('Back, keeping the session open');
+    fireEvent.press(await screen.findByRole('tab', { name: 'Plan' }));
 
     await pressButton(/^Return to .*, 7\/12 sets/);
 

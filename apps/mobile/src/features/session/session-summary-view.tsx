@@ -81,8 +81,8 @@ export function SessionSummaryView({ session }: { session: StoredSession }): Rea
         <QueryState query={stats} skeletonHeights={[170]}>
           {({ totalXp }) => <XpCard setCounts={setCounts} totalXp={totalXp} />}
         </QueryState>
-        <NewRecordsSection session={session} />
         <NewAchievementsSection sessionLogId={log.id} />
+        <NewRecordsSection session={session} />
         <View>
           <NextSessionSection />
           <ListRow

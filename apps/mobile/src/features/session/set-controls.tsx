@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { AmountStepper } from '@/features/training/amount-stepper';
 
 import type { PlayerControls } from './player-controls';
@@ -41,6 +42,11 @@ export function SetControls({ set, unloggedValue, canUndo, dispatch }: SetContro
 
   return (
     <>
+      {isTimed && !needsTiming && (
+        <Text variant="overline" tone="success" className="-mb-2 text-center">
+          {t('hold.measured')}
+        </Text>
+      )}
       <AmountStepper
         measure={target.measure}
         isPerSide={isPerSide}
