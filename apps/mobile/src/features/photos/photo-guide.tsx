@@ -35,8 +35,8 @@ export function PhotoGuide({ sex }: { sex: Sex }): ReactNode {
   return (
     <>
       <Text tone="muted">{t('guide.introduction')}</Text>
-      <View className="flex-row items-center gap-4">
-        <View className="aspect-[9/16] w-[46%] overflow-hidden rounded-[18px] border border-rule">
+      <View className="grow flex-row items-center gap-4">
+        <View className="aspect-[9/16] w-1/2 overflow-hidden rounded-[18px] border border-rule">
           <BodyFigure
             sex={sex}
             bodyFat={EXAMPLE_BODY_FAT[sex]}
@@ -47,7 +47,7 @@ export function PhotoGuide({ sex }: { sex: Sex }): ReactNode {
             <View key={cornerClasses} className={`absolute size-5 border-accent ${cornerClasses}`} />
           ))}
         </View>
-        <View className="flex-1 justify-between gap-3 self-stretch py-1">
+        <View className="flex-1 gap-5">
           {TIPS.map(({ name, icon }) => (
             <View key={name} accessible className="gap-0.5">
               <View className="flex-row items-center gap-2">

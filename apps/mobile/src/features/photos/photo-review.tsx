@@ -12,7 +12,6 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/i18n/use-format';
 
 import { isRejection } from './photo-status';
-import { RejectionNotice } from './rejection-notice';
 import { PhotoImage, StoredPhoto } from './stored-photo';
 import { useDayOneUpload, type PhotoDraft } from './use-day-one-upload';
 
@@ -75,7 +74,13 @@ export function PhotoReview({ header, draft, submitLabel, onRetake, onDone }: Ph
           <PhotoImage uri={draft.fileUri} accessibilityLabel={t('preview')} contentFit="contain" />
         )}
       </View>
-      {rejection && <RejectionNotice rejection={rejection} />}
+      {rejection && (
+        <Notice
+          tone="warning"
+          title={t(`rejections.${rejection}.title`)}
+          message={t(`rejections.${rejection}.advice`)}
+        />
+      )}
       {upload.isError && <UploadError error={upload.error} onRetry={startUpload} />}
       {!rejection && !upload.isError && (
         <Text variant="secondary" className="text-center">

@@ -84,7 +84,7 @@ export function PhotoScreen(): ReactNode {
     </>
   );
   return (
-    <Screen header={header} footer={footer} contentClassName="gap-5 pt-0">
+    <Screen header={header} footer={footer} contentClassName="gap-5 pb-5 pt-0">
       <PickerOutlet picker={picker} />
       <PhotoGuide sex={profile?.sex ?? 'm'} />
     </Screen>

@@ -14,7 +14,7 @@ export const photoStatusSchema = v.picklist(['none', 'analyzed', ...REJECTIONS])
 
 export type PhotoStatus = v.InferOutput<typeof photoStatusSchema>;
 /** Why the server could not read a photo. */
-export type PhotoRejection = (typeof REJECTIONS)[number];
+type PhotoRejection = (typeof REJECTIONS)[number];
 
 export function isRejection(status: PhotoStatus): status is PhotoRejection {
   return status !== 'none' && status !== 'analyzed';

@@ -94,14 +94,14 @@ function Panel({
         isEstimate ? 'border-accent/60' : 'border-rule',
       )}
     >
-      <View className="aspect-[5/8]">
+      <View className={mergeClasses('aspect-[3/5]', isIllustration && 'pt-4')}>
         {children}
         {isIllustration && (
           <Text
             variant="hint"
             aria-hidden
             maxFontSizeMultiplier={1.2}
-            className="absolute left-2.5 top-2 text-[11px]"
+            className="absolute inset-x-0 top-1.5 text-center text-[11px]"
           >
             {t('figure.tag')}
           </Text>

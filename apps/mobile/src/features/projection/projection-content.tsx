@@ -14,7 +14,6 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { NeedsConnection } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { isRejection } from '@/features/photos/photo-status';
-import { RejectionNotice } from '@/features/photos/rejection-notice';
 import { useFormat } from '@/i18n/use-format';
 
 import { BodyComparison } from './body-comparison';
@@ -75,8 +74,7 @@ export function ProjectionContent({ projection, onOpenMethod }: ProjectionConten
           label={t('horizon')}
           options={HORIZON_MONTHS.map((count) => ({
             value: count,
-            label: t('chart.month', { count }),
-            spokenLabel: t('common:months', { count }),
+            label: t('common:months', { count }),
           }))}
           value={months}
           onChange={setMonths}
@@ -94,14 +92,18 @@ export function ProjectionContent({ projection, onOpenMethod }: ProjectionConten
       </Text>
       <TargetAdvice input={input} months={months} />
       {isRejection(photoStatus) && (
-        <RejectionNotice rejection={photoStatus}>
+        <Notice
+          tone="warning"
+          title={t('photo.notUsed')}
+          message={`${t(`photos:rejections.${photoStatus}.title`)}. ${t(`photos:rejections.${photoStatus}.advice`)}`}
+        >
           <Button
             label={t('photos:review.retake')}
             variant="outline"
             size="small"
             onPress={openPhotoScreen}
           />
-        </RejectionNotice>
+        </Notice>
       )}
       <WeightRangeChart projection={projection} horizon={horizon} onSelect={setMonths} />
       <View className="border-t border-rule">
