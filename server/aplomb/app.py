@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from aplomb.accounts.router import router as accounts_router
@@ -31,6 +32,8 @@ from aplomb.sync.router import router as sync_router
 MAX_BODY_BYTES = 1_000_000
 # A photo of the maximum size, plus its multipart framing.
 MAX_PHOTO_BODY_BYTES = 16 * 1024 * 1024
+# Restore pages and plans are compressed; an everyday sync is too small to gain from it.
+MIN_COMPRESSED_BYTES = 20_000
 
 ROUTERS = (
     health_router,
@@ -72,6 +75,7 @@ def create_api() -> FastAPI:
         default_max_bytes=MAX_BODY_BYTES,
         max_bytes_by_path={"/photos": MAX_PHOTO_BODY_BYTES},
     )
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)

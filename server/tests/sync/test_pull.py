@@ -51,6 +51,14 @@ async def test_pages_cover_every_row_once(paid_trainee):
     assert get_ids(first_page["changes"] + last_page["changes"]) == get_ids(set_logs + food_entries)
 
 
+async def test_large_page_is_compressed(paid_trainee):
+    await sync_changes(paid_trainee, [create_change("setLogs") for _ in range(100)])
+
+    response = await paid_trainee.client.post("/sync", json={"cursor": 0, "changes": []})
+
+    assert response.headers["Content-Encoding"] == "gzip"
+
+
 async def test_cursor_ahead_of_restored_database_pulls_everything(paid_trainee):
     change = create_change("checkIns")
     await sync_changes(paid_trainee, [change])
