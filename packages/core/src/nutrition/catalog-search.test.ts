@@ -42,6 +42,7 @@ describe('searchFoods', () => {
   it.each([
     ['rice', 'en', 'White rice, cooked'],
     ['milk', 'en', 'Semi-skimmed milk'],
+    ['b', 'en', 'Banana'],
     ['ban', 'en', 'Banana'],
     ['zucchini', 'en', 'Courgette'],
     ['pomme', 'fr', 'Pomme'],

@@ -1,4 +1,4 @@
-import MiniSearch, { type SearchResult } from 'minisearch';
+import MiniSearch from 'minisearch';
 
 import { splitWords, stemWord } from './search-terms';
 
@@ -24,6 +24,13 @@ interface IndexedEntry<Item> {
   /** The name's terms, joined by spaces. */
   nameKey: string;
   synonymKeys: string[];
+}
+
+interface Match<Item> {
+  entry: IndexedEntry<Item>;
+  isNameMatch: boolean;
+  /** The query's terms, joined by spaces. After a typo, the matched terms stand for them. */
+  queryKey: string;
 }
 
 const MAX_RESULT_COUNT = 50;
@@ -55,13 +62,7 @@ function listTerms(text: string): string[] {
   return (significantWords.length > 0 ? significantWords : words).map(stemWord);
 }
 
-function calculateRank<Item>(
-  entry: IndexedEntry<Item>,
-  result: SearchResult,
-  queryKey: string,
-  queryText: string,
-): number {
-  const isNameMatch = Object.values(result.match).some((fields) => fields.includes('name'));
+function calculateRank<Item>({ entry, isNameMatch, queryKey }: Match<Item>, queryText: string): number {
   return (
     (entry.nameKey === queryKey ? RANK_WEIGHTS.exactName : 0) +
     (entry.isStaple && entry.synonymKeys.includes(queryKey) ? RANK_WEIGHTS.exactStapleSynonym : 0) +
@@ -93,10 +94,14 @@ export function createSearchIndex<Item>(entries: readonly SearchEntry<Item>[]): 
     }),
   );
 
-  function search(query: string): Item[] {
-    const typedKey = listTerms(query).join(' ');
-    const queryText = splitWords(query).join(' ');
+  function findByInitial(letter: string): Match<Item>[] {
+    return indexedEntries
+      .filter(({ nameText }) => nameText.startsWith(letter))
+      .map((entry) => ({ entry, isNameMatch: true, queryKey: letter }));
+  }
 
+  function findByTerms(query: string): Match<Item>[] {
+    const typedKey = listTerms(query).join(' ');
     for (const { editCount, minTermLength } of TYPO_TOLERANCES) {
       const results = miniSearch.search(query, {
         combineWith: 'AND',
@@ -105,21 +110,27 @@ export function createSearchIndex<Item>(entries: readonly SearchEntry<Item>[]): 
       });
       if (results.length === 0) continue;
 
-      return results
-        .flatMap((result) => {
-          const entry = indexedEntries[result.id];
-          // After a typo, the matched terms stand for the corrected query.
-          const queryKey = editCount > 0 ? result.terms.join(' ') : typedKey;
-          return entry ? [{ entry, rank: calculateRank(entry, result, queryKey, queryText) }] : [];
-        })
-        .sort(
-          (first, second) =>
-            second.rank - first.rank || first.entry.nameText.length - second.entry.nameText.length,
-        )
-        .slice(0, MAX_RESULT_COUNT)
-        .map(({ entry }) => entry.item);
+      return results.flatMap(({ id, match, terms }) => {
+        const entry = indexedEntries[id];
+        const isNameMatch = Object.values(match).some((fields) => fields.includes('name'));
+        return entry ? [{ entry, isNameMatch, queryKey: editCount > 0 ? terms.join(' ') : typedKey }] : [];
+      });
     }
     return [];
+  }
+
+  function search(query: string): Item[] {
+    const queryText = splitWords(query).join(' ');
+    // One letter starts a word in up to half of all entries, which is slow to score and of no use to the user.
+    const matches = queryText.length === 1 ? findByInitial(queryText) : findByTerms(query);
+    return matches
+      .map((match) => ({ entry: match.entry, rank: calculateRank(match, queryText) }))
+      .sort(
+        (first, second) =>
+          second.rank - first.rank || first.entry.nameText.length - second.entry.nameText.length,
+      )
+      .slice(0, MAX_RESULT_COUNT)
+      .map(({ entry }) => entry.item);
   }
 
   return { search };

@@ -16,14 +16,6 @@ import { MEAL_TABLES } from './meals';
 import { readShoppingList } from './shopping-list';
 import { readTarget, readTargetInput } from './targets';
 
-export function useNutritionTarget(date: LocalDate) {
-  return useLocalQuery({
-    key: ['nutritionTarget', date],
-    tables: [nutritionTargets],
-    read: (database) => readTarget(database, date),
-  });
-}
-
 export function useTargetInput(today: LocalDate) {
   return useLocalQuery({
     key: ['nutritionTargetInput', today],
