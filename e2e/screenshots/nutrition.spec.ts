@@ -76,6 +76,7 @@ for (const kind of ['free', 'expired'] as const) {
   test(`nutrition when ${kind}`, async ({ app }) => {
     await app.signIn(kind, { historyWeeks: 2 });
     await app.openTab('nutrition');
+    await app.expectText(kind === 'free' ? 'nutrition:locked.title' : 'nutrition:intake.eaten');
     await app.capture(`nutrition-18-${kind}`);
   });
 }

@@ -20,7 +20,7 @@ export function parseCiqualTable(csvText: string): Map<number, CiqualRow> {
 }
 
 /** `traces` and `< bound` are below the quantification limit and count as 0. `-` is unknown and throws. */
-export function parseNutrientValue(text: string): number {
+function parseNutrientValue(text: string): number {
   if (text === 'traces' || text.startsWith('<')) return 0;
   if (!/^\d+(\.\d+)?$/.test(text)) throw new Error(`Nutrient value "${text}" is not a number`);
   return Number(text);

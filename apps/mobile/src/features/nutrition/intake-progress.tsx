@@ -31,7 +31,7 @@ export function CalorieRing({ total, target, size }: IntakeProps & { size: 'larg
   return (
     <Ring
       fraction={total.kcal / target.kcal}
-      size={isLarge ? 148 : 112}
+      size={isLarge ? 140 : 112}
       strokeWidth={isLarge ? 11 : 9}
       tone={isOver ? 'danger' : 'accent'}
     >

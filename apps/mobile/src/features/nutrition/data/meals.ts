@@ -24,7 +24,7 @@ export interface Meal extends PlannedMeal {
 
 export const MEAL_TABLES = [mealPlanItems, foodEntries, preferences];
 
-export function getMealId({ date, mealType }: Pick<PlannedMeal, 'date' | 'mealType'>): string {
+function getMealId({ date, mealType }: Pick<PlannedMeal, 'date' | 'mealType'>): string {
   return deriveRowId('mealPlanItems', date, mealType);
 }
 

@@ -43,7 +43,7 @@ export function Diary(): ReactNode {
           today={today}
           onChange={(newDate) => setPastDate(newDate < today ? newDate : null)}
         />
-        <QueryState query={query} skeletonHeights={[148, 54]}>
+        <QueryState query={query} skeletonHeights={[140, 54]}>
           {({ entries, target }) => <DayTotals total={sumNutrients(entries)} target={target} />}
         </QueryState>
         <Button label={t('diary.addFood')} icon={Plus} variant="contrast" onPress={() => openAddFood()} />
