@@ -71,7 +71,7 @@ export function LineChart({
     ({ x }) => getX(x),
     ({ min }) => getY(min),
     ({ max }) => getY(max),
-  )(band);
+  ).curve(curveMonotoneX)(band);
   const selectedPoint = selection?.index == null ? undefined : points[selection.index];
   const markedPoints = points.length <= MAX_MARKER_COUNT ? points : points.slice(-1);
 

@@ -69,6 +69,15 @@ describe('Progress tab', () => {
     expect(screen.getByLabelText('Tuesday, January 12, Today, Rest')).toBeOnTheScreen();
   });
 
+  it('shows the new date on Home when the app resumes on the next day', async () => {
+    await renderApp({ now: new Date(2027, 0, 11, 22) });
+    await screen.findByText('Monday, January 11');
+
+    resumeApp(new Date(2027, 0, 12, 7));
+
+    expect(await screen.findByText('Tuesday, January 12')).toBeOnTheScreen();
+  });
+
   it('is locked for a free user', async () => {
     await openProgress({ account: 'free' });
 
