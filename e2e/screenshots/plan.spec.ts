@@ -47,7 +47,9 @@ test('paid plan', async ({ app, database }) => {
   await app.capture('plan-adaptations');
   await app.pressButton('common:actions.close');
   await openFirstSession(app);
-  await app.capture('plan-day-today', { isFull: true });
+  await app.capture('plan-day-today');
+  await app.pressButton('plan:day.warmUp');
+  await app.capture('plan-day-warm-up', { isFull: true });
   await app.pressButton('common:actions.back');
 
   await app.getControl('tab', 'plan:week', { number: 13 }).click();

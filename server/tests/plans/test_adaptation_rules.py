@@ -16,6 +16,8 @@ from tests.plans.trainees import (
 )
 
 NO_LOG = ()
+# From archer push-ups, these weeks add a set, complete the range and rotate to diamond push-ups.
+WEEKS_TO_FIRST_VARIATION = [(15, 15, 15), *[(12, 12, 12, 12)] * 5]
 
 
 def adapt_weeks(*weekly_amounts, progression_id="horizontal-push", **trainee_fields):
@@ -107,6 +109,24 @@ def test_hold_3_increments_over_the_range_raises_the_difficulty():
     weeks = adapt_weeks((55, 55, 55), progression_id="core-stability")
 
     assert describe_prescription(weeks[0], "core-stability") == ("hollow-hold", 3, 20)
+
+
+def test_exceeding_the_hardest_exercise_with_its_added_set_progresses_as_usual():
+    weeks = adapt_weeks((15, 15, 15), (15, 15, 15, 15), max_push_ups=60)
+
+    assert describe_prescription(weeks[0]) == ("archer-push-up", 4, 9)
+
+
+def test_exceeding_a_variation_returns_to_the_hardest_exercise():
+    weeks = adapt_weeks(*WEEKS_TO_FIRST_VARIATION, (15, 15, 15, 15), max_push_ups=60)
+
+    assert describe_prescription(weeks[0]) == ("archer-push-up", 4, 8)
+
+
+def test_lowering_a_variation_gives_an_exercise_easier_than_the_variation():
+    weeks = adapt_weeks(*WEEKS_TO_FIRST_VARIATION, (5,), (5,), max_push_ups=60)
+
+    assert describe_prescription(weeks[0]) == ("decline-push-up", 3, 8)
 
 
 def test_swapped_sets_count_as_training_but_never_raise():

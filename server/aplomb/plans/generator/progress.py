@@ -70,26 +70,39 @@ class ProgressionRules:
         }
 
     def increase_target(self, position: Position, positions: Positions, week_index: int) -> Position:
+        """Return the position after a week whose target was met."""
         target_range = get_target_range(position.exercise, self._trainee.focus)
         if position.target < target_range.maximum:
             return replace(position, target=position.target + target_range.increment)
-        return self.raise_difficulty(position, positions, week_index)
+        return self._find_harder_position(position, positions, week_index) or self._rotate_variation(position)
 
     def raise_difficulty(self, position: Position, positions: Positions, week_index: int) -> Position:
-        """Return the next step if it is unlocked; otherwise add one set, then rotate variations."""
+        """Return the position after a week far over the range; without a harder one, progress as usual."""
+        if harder_position := self._find_harder_position(position, positions, week_index):
+            return harder_position
+        if position.exercise != position.step:
+            return replace(self._start_step(position.step), has_added_set=True)
+        return self.increase_target(position, positions, week_index)
+
+    def lower_difficulty(self, position: Position) -> Position:
+        """Return the step before the current exercise; the first step stays as it is."""
+        easier_steps = [
+            step
+            for step in self._list_steps_through(position.step)[:-1]
+            if step.progression_index < position.exercise.progression_index
+        ]
+        return self._start_step(easier_steps[-1]) if easier_steps else position
+
+    def _find_harder_position(self, position: Position, positions: Positions, week_index: int) -> Position | None:
+        """Return the next step if it is unlocked, or else the same step with its one added set."""
         steps = self._steps[position.step.progression_id]
         harder_steps = steps[steps.index(position.step) + 1 :]
         if harder_steps and self._is_unlocked(harder_steps[0], positions, week_index):
             return self._start_step(harder_steps[0])
         # The exercises of a circuit share one round count, so one of them cannot add a set alone.
-        if not position.has_added_set and self._trainee.focus != "definition":
-            return replace(self._start_step(position.step), has_added_set=True)
-        return self._rotate_variation(position)
-
-    def lower_difficulty(self, position: Position) -> Position:
-        """Return the step before the hardest one reached; the first step stays as it is."""
-        easier_steps = self._list_steps_through(position.step)[:-1]
-        return self._start_step(easier_steps[-1]) if easier_steps else position
+        if position.has_added_set or self._trainee.focus == "definition":
+            return None
+        return replace(self._start_step(position.step), has_added_set=True)
 
     def _rotate_variation(self, position: Position) -> Position:
         rotation = [position.step, *list_variations(position.step, self._trainee)]

@@ -59,6 +59,10 @@ PREREQUISITE_IDS: dict[str, tuple[str, ...]] = {
 EXPERT_WEEK_INDEX_BY_LEVEL = {1: 52, 2: 39, 3: 20, 4: 8, 5: 0}
 
 
+def is_substitute(exercise: Exercise) -> bool:
+    return exercise.is_floor_only and exercise.progression_id in EQUIPMENT_FIRST_PROGRESSION_IDS
+
+
 def list_suitable_exercises(progression_id: str, trainee: Trainee) -> tuple[Exercise, ...]:
     return tuple(
         exercise
@@ -72,13 +76,13 @@ def list_steps(progression_id: str, trainee: Trainee) -> tuple[Exercise, ...]:
     """Return the exercises that the trainee goes through in order, without superseded floor substitutes."""
     exercises = list_suitable_exercises(progression_id, trainee)
     equipped_difficulties = [exercise.difficulty for exercise in exercises if not exercise.is_floor_only]
-    if progression_id not in EQUIPMENT_FIRST_PROGRESSION_IDS or not equipped_difficulties:
+    if not equipped_difficulties:
         return exercises
     covered_difficulties = range(equipped_difficulties[0], equipped_difficulties[-1] + 1)
     return tuple(
         exercise
         for exercise in exercises
-        if not (exercise.is_floor_only and exercise.difficulty in covered_difficulties)
+        if not (is_substitute(exercise) and exercise.difficulty in covered_difficulties)
     )
 
 
@@ -92,8 +96,8 @@ def list_variations(step: Exercise, trainee: Trainee) -> list[Exercise]:
         and step.difficulty - 1 <= exercise.difficulty <= step.difficulty
         and exercise.id not in PREPARATORY_EXERCISE_IDS
     ]
-    earlier_steps = [exercise for exercise in candidates if exercise in steps]
-    return earlier_steps[:MAX_VARIATION_COUNT] or candidates[:1] or list(steps[: steps.index(step)][-1:])
+    preferred = [exercise for exercise in candidates if exercise in steps and not is_substitute(exercise)]
+    return preferred[:MAX_VARIATION_COUNT] or candidates[:1] or list(steps[: steps.index(step)][-1:])
 
 
 def get_step_level(step: Exercise, steps: Sequence[Exercise]) -> float:

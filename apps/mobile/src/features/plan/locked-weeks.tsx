@@ -27,7 +27,7 @@ function PlaceholderRow({ exerciseId, index }: { exerciseId: string; index: numb
         <View className="h-2.5 rounded-full bg-muted" style={{ width: PLACEHOLDER_WIDTHS[index] }} />
         <View className="h-2 w-2/5 rounded-full bg-outline" />
       </View>
-      <View className="size-6 rounded-lg bg-accent/60" />
+      <View className="size-6 rounded-lg bg-outline" />
     </View>
   );
 }

@@ -12,7 +12,7 @@ import type { PlanWeek } from './plan-weeks';
 
 const SKELETON_HEIGHTS = [60, 28, 60, 28, 60, 28, 28];
 
-export function WeekHeading({ week }: { week: PlanWeek }): ReactNode {
+function WeekHeading({ week }: { week: PlanWeek }): ReactNode {
   const { t } = useTranslation('plan');
   const { formatDate } = useFormat();
   return (
@@ -31,7 +31,7 @@ export function WeekDays({ week, isPreview = false }: { week: PlanWeek; isPrevie
   const daysQuery = useDaySummaries(week.startDate, week.endDate);
   const trainingDays = daysQuery.data?.filter((day) => day.planDay?.template) ?? [];
   return (
-    <View>
+    <View className={daysQuery.data ? undefined : 'gap-3'}>
       <WeekHeading week={week} />
       <QueryState query={daysQuery} skeletonHeights={SKELETON_HEIGHTS}>
         {(days) =>
