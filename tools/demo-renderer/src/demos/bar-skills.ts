@@ -110,7 +110,7 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
       },
     ],
     end: {
-      ...anchorShoulders(BAR_HEIGHT, 0.59, 0.02),
+      ...anchorShoulders(BAR_HEIGHT, 0.6, 0.02),
       pitch: 4,
       spine: 4,
       neck: 0,
@@ -151,7 +151,7 @@ export const BAR_SKILL_DEMOS: Record<string, Demo> = {
       },
     ],
     end: {
-      ...anchorShoulders(BAR_HEIGHT, 0.585, 0.02),
+      ...anchorShoulders(BAR_HEIGHT, 0.598, 0.02),
       pitch: 18,
       spine: 10,
       neck: -8,

@@ -7,14 +7,15 @@ import { createBench, createWall } from '../props/props';
 import { BENCH_HEIGHT, HANDSTAND, HIGH_PLANK, HOLD, PIKE, STRAIGHT_LEGS } from './base-poses';
 
 const WALL_Z = -1.36;
-const SHOULDER_HEIGHT = 0.52;
+const SHOULDER_HEIGHT = 0.532;
 const SHOULDER_TO_ANKLE = 1.33;
 
 /** One hand steps in to `handZ` while the opposite foot steps as high up the wall as a straight body reaches. */
 function stepUpWall(side: 'left' | 'right', handZ: number, shoulderZ: number): Keyframe {
   const incline = Math.acos((shoulderZ - WALL_Z - 0.17) / SHOULDER_TO_ANKLE);
   const pitch = 90 + MathUtils.radToDeg(incline);
-  const toeY = SHOULDER_HEIGHT + SHOULDER_TO_ANKLE * Math.sin(incline) - 0.16 * Math.cos(incline);
+  // The toes, which touch the wall, are 0.04 m beyond the ankle and 0.16 m in front of it.
+  const toeY = SHOULDER_HEIGHT + (SHOULDER_TO_ANKLE + 0.04) * Math.sin(incline) - 0.16 * Math.cos(incline);
   const arm: ArmLayer = { at: [0.25, 0, handZ], lift: 0.05 };
   const leg: LegLayer = { at: [0.1, toeY, WALL_Z + 0.045], pitch: pitch - 8, lift: 0.01 };
   return {
@@ -72,13 +73,13 @@ export const HANDSTAND_DEMOS: Record<string, Demo> = {
     props: createWall(WALL_Z),
     start: mergeLayers(HIGH_PLANK, {
       solve: [],
-      anchors: { shoulders: { y: 0.54, z: 0 } },
+      anchors: { shoulders: { y: 0.54, z: 0.022 } },
       arms: { at: [0.25, 0, 0], flexion: undefined, elbow: [0.55, -0.6, 0.5] },
       legs: { flexion: undefined, hip: undefined },
     }),
     steps: [
       {
-        pitch: 98,
+        pitch: 96,
         anchors: { shoulders: { y: 0.54, z: -0.05 } },
         leftLeg: { at: [0.1, 0.6, WALL_Z + 0.045], pitch: 92 },
         seconds: 0.6,

@@ -24,7 +24,7 @@ const BUTTERFLY_STRETCH: Demo = {
     pitch: 2,
     spine: 14,
     neck: -8,
-    arms: { at: [0.13, 0.12, 0.33], grip: 'bar', thumb: [-0.3, 0, 1], elbow: [1, 0, -0.6] },
+    arms: { at: [0.11, 0.115, 0.34], fingers: [-0.45, -0.25, 1], elbow: [1, 0, -0.8] },
     legs: { aim: 141, spread: 45, rotation: 32, flexion: 135, ankle: 10 },
   }),
   end: { ...STRETCH, pitch: 18, neck: -14, legs: { aim: 114, spread: 63, rotation: 62, flexion: 135 } },
@@ -53,6 +53,7 @@ export const LOWER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
       neck: -4,
       arms: { at: [0.24, 0, 0.76], elbow: [0.4, -0.8, 0.6] },
     },
+    poster: 0,
   },
   'couch-stretch': {
     workingSide: 'left',
@@ -111,7 +112,7 @@ export const LOWER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
       arms: { at: [0.16, 0, 0.38], elbow: [0.7, -0.7, 0] },
       legs: { spread: 48 },
     }),
-    end: { ...STRETCH, pitch: 50, spine: 18, neck: -22, arms: { at: [0.2, 0, 0.88] } },
+    end: { ...STRETCH, pitch: 42, spine: 8, neck: -24, arms: { at: [0.2, 0, 0.76] } },
   },
   'wall-calf-stretch': {
     workingSide: 'left',

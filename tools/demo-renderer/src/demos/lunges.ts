@@ -43,7 +43,7 @@ export const LUNGE_DEMOS: Record<string, Demo> = {
     start: {
       pitch: 4,
       neck: -3,
-      anchors: { pelvis: { y: 0.84, z: -0.02 } },
+      anchors: { pelvis: { y: 0.825, z: -0.02 } },
       leftLeg: { at: [0.13, 0, 0.48] },
       rightLeg: { at: [0.12, 0, -0.5], pitch: 48 },
     },

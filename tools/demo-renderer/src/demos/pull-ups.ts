@@ -22,7 +22,7 @@ const PULL_UP: Demo = {
 
 const CHIN_UP = extendDemo(PULL_UP, {
   camera: { yaw: 36, pitch: 4 },
-  start: { arms: { at: [0.22, BAR_HEIGHT, 0], thumb: [1, 0, 0], elbow: [0.25, -0.2, 1] } },
+  start: { arms: { at: [0.22, BAR_HEIGHT, 0], thumb: [1, 0, 0], flexion: 13, elbow: [0.25, -0.2, 1] } },
   end: { anchors: { shoulders: { y: BAR_HEIGHT - 0.07, z: -0.2 } }, arms: { elbow: [0.2, -1, 0.2] } },
 });
 
@@ -123,7 +123,7 @@ export const PULL_UP_DEMOS: Record<string, Demo> = {
     props: createBar(BAR_HEIGHT, 0.85),
     start: { arms: { at: [0.56, BAR_HEIGHT, 0], thumb: [-1, 0.3, 0] } },
     end: {
-      anchors: { shoulders: { x: 0.23, y: BAR_HEIGHT - 0.09, z: -0.18 } },
+      anchors: { shoulders: { x: 0.222, y: BAR_HEIGHT - 0.09, z: -0.18 } },
       leftArm: { thumb: [-1, 0, 0] },
       rightArm: { thumb: [-0.6, 0.8, 0], elbow: [0, -0.5, -1] },
     },

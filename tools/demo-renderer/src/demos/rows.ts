@@ -89,7 +89,8 @@ export const ROW_DEMOS: Record<string, Demo> = {
     end: { protraction: -14, arms: { aim: -88, spread: 14, flexion: 92 } },
   },
   'dip-bar-row': extendDemo(RING_ROW, {
-    camera: { yaw: 100, pitch: 12 },
+    camera: { yaw: 76, pitch: 6 },
+    poster: 0,
     props: createParallelBars(0.98, 0.5),
     start: {
       pitch: -92,

@@ -4,6 +4,7 @@ import { createBar } from '../props/props';
 import {
   ALL_FOURS,
   HANGING,
+  HOLD,
   PALMS_TOGETHER,
   PRONE,
   RELAXED_ARMS,
@@ -91,7 +92,20 @@ export const UPPER_BODY_STRETCH_DEMOS: Record<string, Demo> = {
       arms: { at: [0.25, 2.11, 0], flexion: undefined },
       legs: { at: [0.1, 0, 0.1], pitch: 32, flexion: 5 },
     }),
-    end: { ...STRETCH, shrug: 12, arms: { flexion: 4 }, legs: { aim: 12, spread: -2, flexion: 78 } },
+    steps: [
+      {
+        arms: { flexion: 10 },
+        legs: { at: [0.08, 0.14, -0.3], pitch: 95, flexion: undefined },
+        seconds: 0.8,
+      },
+    ],
+    end: {
+      ...HOLD,
+      shrug: 12,
+      arms: { flexion: 5 },
+      legs: { at: [0.08, 0.16, -0.42], pitch: 110 },
+      seconds: 0.9,
+    },
   },
   'reverse-tabletop': {
     camera: CAMERA,

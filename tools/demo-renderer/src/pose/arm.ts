@@ -42,7 +42,7 @@ const RHYTHM_START_DEGREES = 55;
 const RHYTHM_RATIO = 0.24;
 
 // The girdle depends on the arm, the arm on the hand, and a hand on a bar on the forearm.
-const ITERATION_COUNT = 5;
+const ITERATION_COUNT = 7;
 
 const WORLD: Transform = { rotation: new Quaternion(), pivot: new Vector3(), position: new Vector3() };
 
@@ -77,9 +77,7 @@ function pinArm(arm: PinnedArm, trunk: Trunk, shoulder: Vector3, previous?: Limb
   return { ...reachTarget(ARM, shoulder, target, pole, arm.flexion), hand, curl, contact, target };
 }
 
-function poseGirdle(pose: TrunkPose, trunk: Trunk, arm?: Limb) {
-  const chestDown = rotateVector(DOWN, trunk.chest.rotation);
-  const armElevation = arm ? MathUtils.radToDeg(rotateVector(DOWN, arm.upper).angleTo(chestDown)) : 0;
+function poseGirdle(pose: TrunkPose, trunk: Trunk, armElevation: number) {
   const elevation = pose.shrug + RHYTHM_RATIO * Math.max(0, armElevation - RHYTHM_START_DEGREES);
   const clavicleRotation = composeRotations(rotateY(-pose.protraction), rotateZ(0.6 * elevation));
   const clavicle = createChildTransform(trunk.chest, REST.clavicle, clavicleRotation);
@@ -87,14 +85,21 @@ function poseGirdle(pose: TrunkPose, trunk: Trunk, arm?: Limb) {
 }
 
 export function poseArm(arm: Arm, pose: TrunkPose, trunk: Trunk): PosedArm {
-  const refineArm = (previous?: Limb): PosedArm => {
-    const girdle = poseGirdle(pose, trunk, previous);
+  const chestDown = rotateVector(DOWN, trunk.chest.rotation);
+  const getElevation = ({ upper }: Limb) => MathUtils.radToDeg(rotateVector(DOWN, upper).angleTo(chestDown));
+  const refineArm = (elevation: number, previous?: Limb): PosedArm => {
+    const girdle = poseGirdle(pose, trunk, elevation);
     const shoulder = transformPoint(girdle.scapula, REST.shoulder);
     const limb = 'at' in arm ? pinArm(arm, trunk, shoulder, previous) : swingArm(arm, trunk, shoulder);
     return { ...girdle, ...limb };
   };
-  let posed = refineArm();
-  for (let iteration = 1; iteration < ITERATION_COUNT; iteration++) posed = refineArm(posed);
+  let posed = refineArm(0);
+  let elevation = getElevation(posed);
+  for (let iteration = 1; iteration < ITERATION_COUNT; iteration++) {
+    posed = refineArm(elevation, posed);
+    // Half steps, because the elevation of a nearly straight pinned arm oscillates otherwise.
+    elevation = (elevation + getElevation(posed)) / 2;
+  }
   return posed;
 }
 
