@@ -93,7 +93,9 @@ class ProgressionRules:
         ]
         return self._start_step(easier_steps[-1]) if easier_steps else position
 
-    def _find_harder_position(self, position: Position, positions: Positions, week_index: int) -> Position | None:
+    def _find_harder_position(
+        self, position: Position, positions: Positions, week_index: int
+    ) -> Position | None:
         """Return the next step if it is unlocked, or else the same step with its one added set."""
         steps = self._steps[position.step.progression_id]
         harder_steps = steps[steps.index(position.step) + 1 :]
