@@ -3,11 +3,11 @@ import { join } from 'node:path';
 
 import { EXERCISES, getExercise } from '@aplomb/catalog';
 
-import { renderClip, renderPreview, renderStill } from './clip/render-clip';
+import { renderClip, renderPreview, renderStill, renderThumbnail } from './clip/render-clip';
 import { getDemo } from './demos';
 import { STILLS } from './demos/stills';
 import type { Athlete } from './mesh/athlete';
-import { PREVIEW_SIZE, writeContactSheet, writePoster, writeStill } from './output/images';
+import { PREVIEW_SIZE, writeContactSheet, writePoster, writeStill, writeThumbnail } from './output/images';
 import { hashDemo, readManifest, updateManifest } from './output/manifest';
 import { createMediaIndex } from './output/media-index';
 import { DEMO_DIRECTORY, STILL_DIRECTORY } from './output/paths';
@@ -40,6 +40,10 @@ export async function writeClips(athlete: Athlete, ids: string[]): Promise<strin
     }
     await writeVideo(join(DEMO_DIRECTORY, `${id}.mp4`), images);
     await writePoster(join(DEMO_DIRECTORY, `${id}.webp`), images[0]);
+    await writeThumbnail(
+      join(DEMO_DIRECTORY, `${id}-thumbnail.webp`),
+      renderThumbnail(athlete, exercise, demo),
+    );
     updateManifest(id, hashDemo(demo, exercise));
     await writeFile(join(DEMO_DIRECTORY, 'index.ts'), createMediaIndex(Object.keys(readManifest())));
   }

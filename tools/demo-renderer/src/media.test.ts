@@ -14,8 +14,12 @@ const ids = EXERCISES.map((exercise) => exercise.id);
 const readMedia = (fileName: string) => readFileSync(join(DEMO_DIRECTORY, fileName));
 
 describe('committed media', () => {
-  it('has a clip and a poster for every exercise, and nothing else', () => {
-    const expected = EXERCISES.flatMap(({ id, demoAsset }) => [demoAsset, `${id}.webp`]);
+  it('has a clip, a poster and a thumbnail for every exercise, and nothing else', () => {
+    const expected = EXERCISES.flatMap(({ id, demoAsset }) => [
+      demoAsset,
+      `${id}.webp`,
+      `${id}-thumbnail.webp`,
+    ]);
 
     expect(readdirSync(DEMO_DIRECTORY).sort()).toEqual([...expected, 'index.ts'].sort());
   });

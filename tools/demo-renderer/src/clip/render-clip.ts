@@ -12,6 +12,7 @@ export interface RenderedFrames {
 }
 
 const CLIP_SIZE = { width: 720, height: 540 };
+const THUMBNAIL_SIZE = { width: 288, height: 216 };
 const PREVIEW_QUALITY = 0.3;
 const PREVIEW_CHECK_INTERVAL = 4;
 const STILL_QUALITY = 5;
@@ -77,10 +78,21 @@ export function renderPreview(
   };
 }
 
+function stagePosterFrame(athlete: Athlete, muscles: WorkedMuscles, demo: Demo): StagedFrame {
+  const { poses, frames } = createTimeline(demo);
+  return stageFrames(athlete, muscles, demo, [poses[frames[0]]])[0];
+}
+
+/** The poster pose on a transparent background, framed on the figure alone so that it reads in a list row. */
+export function renderThumbnail(athlete: Athlete, muscles: WorkedMuscles, demo: Demo): RgbaImage {
+  const { surfaces } = stagePosterFrame(athlete, muscles, demo);
+  const camera = fitCamera([surfaces[0].positions], demo.camera, THUMBNAIL_SIZE, 0.06);
+  return new SceneRenderer(camera, { quality: 1 }).renderImage(surfaces);
+}
+
 /** The poster pose on a transparent square of `side` pixels. */
 export function renderStill(athlete: Athlete, muscles: WorkedMuscles, demo: Demo, side: number): RgbaImage {
-  const { poses, frames } = createTimeline(demo);
-  const [{ surfaces }] = stageFrames(athlete, muscles, demo, [poses[frames[0]]]);
+  const { surfaces } = stagePosterFrame(athlete, muscles, demo);
   const positionArrays = surfaces.map((surface) => surface.positions);
   const camera = fitCamera(positionArrays, demo.camera, { width: side, height: side }, 0.005);
   return new SceneRenderer(camera, { quality: STILL_QUALITY }).renderImage(surfaces);

@@ -15,6 +15,7 @@ import { checkCollisions } from './collision-checks';
 import type { Demo } from './demo';
 
 export interface StagedFrame {
+  /** The figure, then the props. */
   surfaces: Surface[];
   /** The positions that the camera must keep in frame. */
   subject: Float32Array[];

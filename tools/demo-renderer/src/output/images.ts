@@ -13,6 +13,13 @@ export async function writePoster(path: string, image: RgbaImage): Promise<void>
   await openImage(image).removeAlpha().webp({ quality: 90, smartSubsample: true }).toFile(path);
 }
 
+export async function writeThumbnail(path: string, image: RgbaImage): Promise<void> {
+  await openImage(image)
+    .flatten({ background: '#121212' })
+    .webp({ quality: 85, smartSubsample: true })
+    .toFile(path);
+}
+
 /** Crops the transparent border away. */
 export async function writeStill(path: string, image: RgbaImage): Promise<void> {
   await openImage(image).trim().webp({ quality: 88, smartSubsample: true }).toFile(path);

@@ -14,7 +14,7 @@ export function ExercisePoster({
   return (
     <View aria-hidden className={mergeClasses('aspect-[4/3] overflow-hidden rounded-lg bg-card', className)}>
       <Image
-        source={DEMO_MEDIA[exerciseId]?.poster}
+        source={DEMO_MEDIA[exerciseId]?.thumbnail}
         recyclingKey={exerciseId}
         contentFit="contain"
         style={StyleSheet.absoluteFill}
