@@ -3,11 +3,10 @@
 import math
 from dataclasses import dataclass
 
+from aplomb.plans.generator.trainee import Focus
 from aplomb.projections.body_fat import BODY_FAT_MARGIN, clamp_body_fat
-from aplomb.projections.trainee import Focus, Trainee
+from aplomb.projections.trainee import Trainee
 from aplomb.projections.weight import project_weight_range
-
-WEEKS_BY_MONTHS = {3: 13, 6: 26, 9: 39, 12: 52}
 
 # The muscle that four weekly sessions add in the long run, as a share of the starting lean mass.
 MUSCLE_POTENTIAL: dict[Focus, float] = {"mass": 0.07, "definition": 0.045, "skills": 0.05, "mobility": 0.015}

@@ -5,8 +5,8 @@ from sqlalchemy import ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aplomb.database import Base, UserId, check_choice
+from aplomb.plans.generator.trainee import Focus
 from aplomb.projections.schemas import Months
-from aplomb.projections.trainee import Focus
 from aplomb.schemas import Sex
 
 

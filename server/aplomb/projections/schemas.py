@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from aplomb.photos.measurement import PhotoStatus
-from aplomb.projections.trainee import Focus
+from aplomb.plans.generator.trainee import Focus
 from aplomb.schemas import Age, ApiModel, HeightCm, Sex, Timestamp, WaistCm, WeightKg
 
 Months = Literal[3, 6, 9, 12]

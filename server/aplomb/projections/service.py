@@ -12,8 +12,9 @@ from aplomb.events.publishing import publish_event
 from aplomb.photos.measurement import PhotoStatus
 from aplomb.photos.models import StoredPhoto
 from aplomb.photos.service import load_photo
+from aplomb.plans.generator.schedule import WEEKS_BY_HORIZON_MONTHS
 from aplomb.projections.body_fat import estimate_body_fat, is_breadth_plausible
-from aplomb.projections.formula import WEEKS_BY_MONTHS, project_ranges, to_body_fat_range
+from aplomb.projections.formula import project_ranges, to_body_fat_range
 from aplomb.projections.models import StoredProjection
 from aplomb.projections.schemas import HorizonRanges, Projection, ProjectionInput, ProjectionRequest
 from aplomb.projections.summary import write_summary
@@ -62,10 +63,10 @@ def _describe_projection(
         months: HorizonRanges.model_validate(
             {"months": months, **asdict(project_ranges(trainee, start_body_fat, week_count))}
         )
-        for months, week_count in WEEKS_BY_MONTHS.items()
+        for months, week_count in WEEKS_BY_HORIZON_MONTHS.items()
     }
     requested_ranges = horizons[projection.months]
-    outlook = assess_target(trainee, WEEKS_BY_MONTHS[projection.months])
+    outlook = assess_target(trainee, WEEKS_BY_HORIZON_MONTHS[projection.months])
     return Projection(
         **requested_ranges.model_dump(),
         id=projection.id,

@@ -1,9 +1,7 @@
 from dataclasses import dataclass
-from typing import Literal
 
+from aplomb.plans.generator.trainee import Focus
 from aplomb.schemas import Sex
-
-Focus = Literal["mass", "definition", "skills", "mobility"]
 
 
 @dataclass(frozen=True)

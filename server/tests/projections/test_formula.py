@@ -7,8 +7,9 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from pydantic.alias_generators import to_camel, to_snake
 
+from aplomb.plans.generator.schedule import WEEKS_BY_HORIZON_MONTHS
 from aplomb.projections.body_fat import estimate_body_fat, is_breadth_plausible
-from aplomb.projections.formula import WEEKS_BY_MONTHS, project_ranges, to_body_fat_range
+from aplomb.projections.formula import project_ranges, to_body_fat_range
 from aplomb.projections.trainee import Trainee
 from aplomb.projections.weight import assess_target
 
@@ -53,7 +54,7 @@ def test_ranges_match_the_shared_vector(vector):
     horizons = [
         {"months": months}
         | {to_camel(name): value for name, value in asdict(project(trainee, weeks)).items()}
-        for months, weeks in WEEKS_BY_MONTHS.items()
+        for months, weeks in WEEKS_BY_HORIZON_MONTHS.items()
     ]
 
     assert vector["estimate"] == {
@@ -65,7 +66,7 @@ def test_ranges_match_the_shared_vector(vector):
 
 @each_vector
 def test_outlooks_match_the_shared_vector(vector):
-    outlooks = [assess_target(parse_trainee(vector), weeks) for weeks in WEEKS_BY_MONTHS.values()]
+    outlooks = [assess_target(parse_trainee(vector), weeks) for weeks in WEEKS_BY_HORIZON_MONTHS.values()]
 
     assert outlooks == vector["outlooks"]
 

@@ -105,6 +105,15 @@ it('acceptance check 10: Generate projection offline shows needs connection, and
   expect(secondFields).toEqual(firstFields);
 });
 
+it('acceptance check 10: generating a projection offline without a photo shows needs connection with Retry', async () => {
+  await renderPhotoStep({ routes: {} });
+
+  await pressButton('Generate projection without a photo');
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
 it('shows needs connection when an upload stalls for 20 seconds', async () => {
   upload.mockImplementation(stallAtHalf);
   await renderPhotoStep();

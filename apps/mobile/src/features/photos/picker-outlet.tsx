@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { showToast } from '@/components/ui/toast';
 
 import { GuidedCamera } from './guided-camera';
 import type { PhotoPicker } from './use-photo-picker';
@@ -21,7 +22,9 @@ export function PickerOutlet({ picker }: { picker: PhotoPicker }): ReactNode {
             label={t('cameraDenied.action')}
             variant="outline"
             size="small"
-            onPress={() => void openSettings()}
+            onPress={() =>
+              openSettings().catch(() => showToast({ message: t('cameraDenied.openFailed'), isError: true }))
+            }
           />
         </Notice>
       )}

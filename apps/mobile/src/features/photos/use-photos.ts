@@ -1,13 +1,9 @@
 import { photos } from '@/db/schema/photos';
 import { useLocalQuery } from '@/hooks/use-local-query';
 
-import { readDayOnePhoto, readPhotos } from './photo-rows';
+import { readPhotos } from './photo-rows';
 
 /** Oldest first, queued photos included. */
 export function usePhotos() {
   return useLocalQuery({ key: ['photos'], tables: [photos], read: readPhotos });
-}
-
-export function useDayOnePhoto() {
-  return useLocalQuery({ key: ['dayOnePhoto'], tables: [photos], read: readDayOnePhoto });
 }

@@ -85,8 +85,8 @@ export function ProjectionContent({ projection, onOpenMethod }: ProjectionConten
       <Text>
         {t('summary', {
           sessionCount: input.sessionsPerWeek,
-          weight: formatWeightRange(horizon.weightKgLow, horizon.weightKgHigh),
-          bodyFat: formatPercentRange(horizon.bodyFatLow, horizon.bodyFatHigh),
+          weight: formatWeightRange(horizon.weightKgLow, horizon.weightKgHigh, t('rangeSeparator')),
+          bodyFat: formatPercentRange(horizon.bodyFatLow, horizon.bodyFatHigh, t('rangeSeparator')),
           date: formatDate(addMonths(projection.startDate, months), 'monthYear'),
         })}
       </Text>

@@ -26,18 +26,20 @@ function renderProjection(options: Parameters<typeof renderApp>[0] = {}) {
 it('switches between horizons without another request', async () => {
   const createProjection = jest.fn(createProjectionResponse);
   await renderProjection({ routes: { 'POST /projection': createProjection } });
-  await screen.findByText(/75–77\skg and 18–24% body fat by April 2027/);
+  await screen.findByText(/75 to 77\skg with 18 to 24% body fat by April 2027/);
 
   await user.press(screen.getByRole('radio', { name: '12 months' }));
 
-  expect(screen.getByText(/75–77\skg and 17–23% body fat by January 2028/)).toBeOnTheScreen();
+  expect(screen.getByText(/75 to 77\skg with 17 to 23% body fat by January 2028/)).toBeOnTheScreen();
   expect(createProjection).toHaveBeenCalledTimes(1);
 });
 
 it('writes the summary in the language and units of the user', async () => {
   await renderProjection({ deviceSettings: { locale: 'fr', units: 'lb' } });
 
-  expect(await screen.findByText(/166–170\slb et 18–24\s% de masse grasse en avril 2027/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/166 à 170\slb, avec 18 à 24\s% de masse grasse en avril 2027/),
+  ).toBeOnTheScreen();
 });
 
 it('shows the stored answer of the server when it is opened offline', async () => {

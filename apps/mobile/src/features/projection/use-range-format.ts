@@ -10,10 +10,11 @@ export function useRangeFormat() {
     `${formatWeightNumber(weightKg)}\u00a0${getUnitLabel(units)}`;
   return {
     formatWholeWeight,
-    formatWeightRange: (lowKg: number, highKg: number) =>
+    formatWeightRange: (lowKg: number, highKg: number, separator = '–') =>
       formatWeightNumber(lowKg) === formatWeightNumber(highKg)
         ? formatWholeWeight(highKg)
-        : `${formatWeightNumber(lowKg)}–${formatWholeWeight(highKg)}`,
-    formatPercentRange: (low: number, high: number) => `${formatNumber(low)}–${formatPercent(high)}`,
+        : `${formatWeightNumber(lowKg)}${separator}${formatWholeWeight(highKg)}`,
+    formatPercentRange: (low: number, high: number, separator = '–') =>
+      `${formatNumber(low)}${separator}${formatPercent(high)}`,
   };
 }
