@@ -8,8 +8,9 @@ KG_PER_UNIT = {"kg": 1, "lb": 0.45359237}
 RANGE_TEXTS: dict[Locale, str] = {
     "en": "In {months} months on this plan, you could weigh {weight_low} to {weight_high} {unit} "
     "with {body_fat_low:.0f} to {body_fat_high:.0f}% body fat.",
-    "fr": "En {months} mois avec ce programme, tu pourrais peser entre {weight_low} et {weight_high} {unit}, "
-    "avec {body_fat_low:.0f} à {body_fat_high:.0f} % de masse grasse.",
+    "fr": "En {months} mois avec ce programme, tu pourrais peser "
+    "entre {weight_low} et {weight_high}\u00a0{unit}, "
+    "avec {body_fat_low:.0f} à {body_fat_high:.0f}\u00a0% de masse grasse.",
 }
 OUTLOOK_TEXTS: dict[Locale, dict[TargetOutlook, str]] = {
     "en": {
@@ -22,9 +23,9 @@ OUTLOOK_TEXTS: dict[Locale, dict[TargetOutlook, str]] = {
     "fr": {
         "reachable": "Ton poids cible est à ta portée.",
         "beyond_horizon": "Ton poids cible demandera plus de temps, et c’est normal.",
-        "against_focus": "Ton objectif t’éloigne de ton poids cible : tu peux changer l’un ou l’autre.",
-        "maintenance_focus": "Ton objectif garde ton poids stable : un autre te mènerait à ton poids cible.",
-        "underweight": "Ton poids cible est trop bas pour ta taille : l’estimation s’arrête avant.",
+        "against_focus": "Ton objectif t’éloigne de ton poids cible\u00a0: tu peux changer l’un ou l’autre.",
+        "maintenance_focus": "Ton objectif garde ton poids stable. Un autre te mènerait à ton poids cible.",
+        "underweight": "Ton poids cible est trop bas pour ta taille\u00a0: l’estimation s’arrête avant.",
     },
 }
 DISCLAIMERS: dict[Locale, str] = {
