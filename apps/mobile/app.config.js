@@ -16,19 +16,13 @@ module.exports = ({ config }) => {
     category: ['BROWSABLE', 'DEFAULT'],
     data: [{ scheme: 'https', host, pathPrefix: '/open/' }],
   };
-  const healthKitOptions = {
-    NSHealthShareUsageDescription: permissionTexts.NSHealthShareUsageDescription,
-    NSHealthUpdateUsageDescription: false,
-    background: false,
-  };
   return {
     ...config,
     ios: {
       ...config.ios,
       associatedDomains: host ? [`applinks:${host}`] : [],
-      infoPlist: { ...config.ios.infoPlist, ...permissionTexts },
+      infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionTexts },
     },
     android: { ...config.android, intentFilters: host ? [linkFilter] : [] },
-    plugins: [...config.plugins, ['@kingstinct/react-native-healthkit', healthKitOptions]],
   };
 };

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { beforeAll, expect, it } from 'vitest';
+import englishTexts from '../../apps/mobile/locales/en.json';
 import frenchTexts from '../../apps/mobile/locales/fr.json';
 
 function introspectConfig(apiUrl: string) {
@@ -54,6 +55,10 @@ it('describes only the iOS permissions in use', () => {
     'NSHealthShareUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
+});
+
+it('uses the English permission texts by default', () => {
+  expect(ios.infoPlist).toMatchObject(englishTexts.ios);
 });
 
 it('has a French text for every iOS permission', () => {
