@@ -82,6 +82,7 @@ test('progress after a year', async ({ app }) => {
   await app.signIn('paid', { historyWeeks: 50 });
   await app.openTab('progress');
   await app.getControl('radio', 'progress:period.year').click();
+  await app.expectText('progress:weight.projectedRange');
   await app.capture('progress-year');
 });
 

@@ -15,7 +15,7 @@ import { Card } from '@/components/ui/card';
 import { useToday } from '@/hooks/use-today';
 import { useFormat } from '@/i18n/use-format';
 
-const DAYS_PER_DATE_LABEL = 9;
+const DAYS_PER_DATE_LABEL = 14;
 const METRIC_COLORS = { steps: 'accent', activeKcal: 'info' } as const;
 
 interface ActivityChartProps {

@@ -2,7 +2,7 @@ import { addDays, countDaysBetween, getYear, type LocalDate } from '@aplomb/core
 
 import { useFormat } from '@/i18n/use-format';
 
-const TICK_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
+const TICK_FRACTIONS = [0, 0.5, 1];
 const MAX_DAY_LABEL_SPAN_DAYS = 330;
 
 /** The horizontal axis of a LineChart whose x is the number of days since startDate. */
