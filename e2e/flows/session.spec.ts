@@ -7,7 +7,7 @@ test('a workout with a swap survives a relaunch and reaches the server once', as
   database,
 }) => {
   const account = await app.signIn('paid', { historyWeeks: 0 });
-  await startTodaysSession(app, account);
+  await startTodaysSession(app);
   await goToNextSet(app);
   await app.pressButton('session:swap.open');
   await page
@@ -38,7 +38,8 @@ test('a workout with a swap survives a relaunch and reaches the server once', as
 
 test('the set screen fits a 360x640 phone without scrolling', async ({ app, page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
-  await startTodaysSession(app, await app.signIn('paid', { historyWeeks: 2 }));
+  await app.signIn('paid', { historyWeeks: 2 });
+  await startTodaysSession(app);
   await logSets(app, 1);
   await goToNextSet(app);
 

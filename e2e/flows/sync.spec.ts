@@ -21,7 +21,7 @@ test('a workout finished offline survives a reload, and each set reaches the ser
     return rows[0];
   };
   await blockApi(context);
-  await startTodaysSession(app, account);
+  await startTodaysSession(app);
   const setCount = await playWorkout(app);
 
   await page.goto('/settings/sync');

@@ -39,7 +39,8 @@ function pressButtonContaining(app: App, text: string | RegExp): Promise<void> {
 }
 
 test('a whole session', async ({ app, page }) => {
-  await startTodaysSession(app, await app.signIn('paid'));
+  await app.signIn('paid');
+  await startTodaysSession(app);
   await app.expectText('session:warmUp.skip');
   await app.capture('session-01-warm-up');
   await goToNextSet(app);
@@ -58,7 +59,6 @@ test('a whole session', async ({ app, page }) => {
   await app.capture('session-06-overview');
   await app.pressButton('common:actions.close');
   await app.pressButton('session:header.minimize');
-  await app.pressButton('common:actions.back');
   await app.openTab('plan');
   await app.capture('session-07-resume-bar');
   await pressButtonContaining(app, /3\/\d+ s/);

@@ -1,6 +1,3 @@
-import { toLocalDate } from '@aplomb/core';
-
-import type { SeededAccount } from '../../dev/seed/seed-account';
 import { expect, type App } from './app';
 
 /** The counter in the player's header, for example "3/12 sets". */
@@ -41,9 +38,7 @@ export async function playWorkout(app: App): Promise<number> {
   return plannedCount;
 }
 
-/** Opens the player on the session that the account's plan has today. */
-export async function startTodaysSession(app: App, { plan }: SeededAccount): Promise<void> {
-  const planDay = plan?.days.find(({ date }) => date === toLocalDate(Date.now()));
-  await app.page.goto(`/plan-days/${planDay?.id}`);
-  await app.pressButton('plan:day.action.start');
+/** On Home, opens the player on today's session. */
+export function startTodaysSession(app: App): Promise<void> {
+  return app.pressButton('home:training.action');
 }

@@ -17,7 +17,7 @@ interface ExerciseStageProps {
   stepCount: number;
   /** A running hold takes the room of the cues. */
   isHolding: boolean;
-  /** Beside the name. */
+  /** In the top corner of the demo. */
   action?: ReactNode;
   /** Below the name. */
   children: ReactNode;
@@ -33,22 +33,18 @@ export function ExerciseStage(props: ExerciseStageProps): ReactNode {
     <>
       <View className="max-h-[320px] min-h-28 grow overflow-hidden rounded-[18px] border border-rule bg-card">
         <ExerciseDemo exerciseId={exerciseId} className="absolute inset-0" />
+        <View className="absolute right-2 top-2">{action}</View>
       </View>
-      <View className="gap-1">
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1 gap-0.5">
-            <View className="flex-row flex-wrap items-center gap-x-2.5">
-              <Text variant="overline" tone="foreground" className="tracking-[1px]">
-                {positionLabel}
-              </Text>
-              <SetIndicator setCount={stepCount} loggedCount={stepIndex} isCurrent />
-            </View>
-            <Text variant={isCompact ? 'stat' : 'display'} role="heading">
-              {name}
-            </Text>
-          </View>
-          {action}
+      <View className="gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2.5">
+          <Text variant="overline" tone="foreground" className="tracking-[1px]">
+            {positionLabel}
+          </Text>
+          <SetIndicator setCount={stepCount} loggedCount={stepIndex} isCurrent />
         </View>
+        <Text variant={isCompact ? 'stat' : 'display'} role="heading">
+          {name}
+        </Text>
         {children}
       </View>
       {!(isHolding && isCompact) && (

@@ -52,7 +52,7 @@ function ItemRow({
         <Text variant="rowTitle" tone={isCurrent ? 'accent' : 'foreground'}>
           {name}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2.5">
+        <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">
           <SetIndicator setCount={setCount} loggedCount={loggedSets.length} isCurrent={isCurrent} />
           <Text variant="data" tone={isSkipped && !isDone ? 'warning' : 'muted'}>
             {detail}

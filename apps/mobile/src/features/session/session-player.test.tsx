@@ -2,7 +2,7 @@ import { EXERCISES, getExerciseText } from '@aplomb/catalog';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { useVideoPlayer } from 'expo-video';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState } from 'react-native';
 
 import { storeEntitlement } from '@/db/entitlement';
 import { readRows } from '@/db/reads';
@@ -44,15 +44,16 @@ async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-function changeAppState(state: AppStateStatus): void {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() => calls.filter(([type]) => type === 'change').forEach(([, listener]) => listener(state)));
-}
-
-/** The clock moves on while no timer runs, as on a locked phone. */
-function suspendApp(durationMs: number): void {
+/** The clock moves on while no timer runs, as on a locked phone, and then the app becomes active. */
+function suspendApp(durationMs: number): Promise<void> {
   jest.setSystemTime(Date.now() + durationMs);
-  changeAppState('active');
+  const subscriptions = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.filter(([type]) => type === 'change');
+  return act(async () => {
+    subscriptions.forEach(([, listener]) => listener('active'));
+    await jest.advanceTimersByTimeAsync(0);
+  });
 }
 
 describe('a set', () => {
@@ -166,7 +167,7 @@ describe('a rest', () => {
     await screen.findByRole('timer');
     await advanceTime(10_000);
 
-    suspendApp(60_000);
+    await suspendApp(60_000);
 
     expect(screen.getByRole('timer', { name: 'Rest, 0:20' })).toBeOnTheScreen();
   });
@@ -175,7 +176,7 @@ describe('a rest', () => {
     await renderPlayer({ loggedSetCount: 1 });
     await screen.findByRole('timer');
 
-    suspendApp(120_000);
+    await suspendApp(120_000);
 
     expect(await screen.findByText('Set 2 of 3')).toBeOnTheScreen();
   });
@@ -284,7 +285,7 @@ describe('a session', () => {
     await renderPlayer({ loggedSetCount: 7 });
     await screen.findByRole('timer');
 
-    suspendApp(6 * 60 * 60 * 1000 + 1000);
+    await suspendApp(6 * 60 * 60 * 1000 + 1000);
 
     expect(await screen.findByText('+120')).toBeOnTheScreen();
   });

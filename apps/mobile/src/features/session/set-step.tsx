@@ -58,6 +58,7 @@ export function SetStep({ session, set, onSwap, dispatch, playCue }: SetStepProp
               icon={ArrowLeftRight}
               variant="outline"
               size="small"
+              className="rounded-xl bg-raised"
               onPress={onSwap}
             />
           )

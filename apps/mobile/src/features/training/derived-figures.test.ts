@@ -123,6 +123,7 @@ describe('readDaySummaries', () => {
       expiresAt: null,
       renews: false,
       isTrialAvailable: true,
+      firstEntitledAt: null,
     });
 
     expect(await readDaySummaries(database, firstDay)).toMatchObject([{ status: 'pending' }]);
