@@ -6,7 +6,7 @@ import { exchangeRows } from '@/sync/exchange-rows';
 import { createSqlJsDriver } from '@/testing/sql-js-driver';
 import { createTestDatabase } from '@/testing/test-database';
 
-export type Fault =
+type Fault =
   | { type: 'none' | 'dropRequest' | 'dropResponse' | 'duplicateRequest' }
   | { type: 'crash'; statementCount: number };
 

@@ -106,11 +106,3 @@ export function writeGeneratedRows<Table extends SyncedTable>(
 ): Promise<void> {
   return storeRows(database, table, rows, EPOCH_MS);
 }
-
-export function deleteGeneratedRows(
-  database: Queryable,
-  table: SyncedTable,
-  ids: readonly string[],
-): Promise<void> {
-  return storeTombstones(database, table, ids, EPOCH_MS);
-}

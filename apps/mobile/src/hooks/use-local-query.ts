@@ -5,7 +5,7 @@ import type { Database } from '@/db/database';
 import type { Account } from '@/features/auth/account';
 import { useAuthStore } from '@/features/auth/auth-store';
 
-export interface LocalQuery<Data> {
+interface LocalQuery<Data> {
   /** Names the query, and holds every value that read depends on. */
   key: readonly unknown[];
   /** Every table that read selects from. */

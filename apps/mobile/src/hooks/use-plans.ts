@@ -1,16 +1,12 @@
 import type { LocalDate } from '@aplomb/core';
 
-import { readActivePlan, readPlanDays, readPlans } from '@/db/plans';
+import { readActivePlan, readPlanDays } from '@/db/plans';
 import { planDays, plans } from '@/db/schema/plans';
 
 import { useLocalQuery } from './use-local-query';
 
 export function useActivePlan() {
   return useLocalQuery({ key: ['activePlan'], tables: [plans], read: readActivePlan });
-}
-
-export function usePlans() {
-  return useLocalQuery({ key: ['plans'], tables: [plans], read: readPlans });
 }
 
 /** The days of every plan from startDate to endDate inclusive. */

@@ -12,7 +12,7 @@ import { createTaskQueue } from '@/db/task-queue';
 import { exchangeRows, type PullProgress } from './exchange-rows';
 import { CACHED_RESOURCES } from './server-data';
 
-export interface SyncStatus {
+interface SyncStatus {
   isSyncing: boolean;
   /** Null until the first restore is complete. */
   lastSyncedAt: string | null;

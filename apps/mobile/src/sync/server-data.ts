@@ -6,7 +6,7 @@ import { deletePlans, readPlans, storePlans } from '@/db/plans';
 import { refreshPhotos, refreshProjections } from './refresh-photos';
 
 /** Data that the server owns and the phone only caches. */
-export interface CachedResource {
+interface CachedResource {
   /** The WebSocket events after which the cache is stale. */
   eventTypes: readonly string[];
   refresh(database: Queryable, api: ApiClient): Promise<void>;

@@ -4,7 +4,7 @@ import { addDays, DAYS_PER_WEEK, type LocalDate } from '../basics';
 import type { LocalTime } from './reminder-time';
 
 /** iOS drops pending notifications beyond 64. The app stays within 50, one of which is the rest timer's. */
-export const MAX_REMINDER_COUNT = 49;
+const MAX_REMINDER_COUNT = 49;
 
 export interface Reminder {
   kind: 'training' | 'checkIn';

@@ -17,7 +17,6 @@ export const nutritionTargets = sqliteTable(
   (table) => [index('nutritionTargetsByDate').on(table.date)],
 );
 export const nutritionTargetSchema = createSelectSchema(nutritionTargets, { date: localDateSchema });
-export type NutritionTarget = typeof nutritionTargets.$inferSelect;
 
 export const foodEntries = sqliteTable(
   'foodEntries',
@@ -66,7 +65,6 @@ export const mealPlanItems = sqliteTable(
   (table) => [index('mealPlanItemsByDate').on(table.date)],
 );
 export const mealPlanItemSchema = createSelectSchema(mealPlanItems, { date: localDateSchema });
-export type MealPlanItem = typeof mealPlanItems.$inferSelect;
 
 export const shoppingItems = sqliteTable(
   'shoppingItems',
@@ -80,4 +78,3 @@ export const shoppingItems = sqliteTable(
   (table) => [index('shoppingItemsByWeek').on(table.weekStart)],
 );
 export const shoppingItemSchema = createSelectSchema(shoppingItems, { weekStart: localDateSchema });
-export type ShoppingItem = typeof shoppingItems.$inferSelect;
