@@ -75,7 +75,7 @@ const { result } = concurrently(
       ? {
           name: 'app',
           cwd: 'apps/mobile',
-          command: `expo start --dev-client --lan --port ${ports.app}`,
+          command: `expo start --dev-client --scheme aplomb --lan --port ${ports.app}`,
           env: { ...expoEnvironment, EXPO_PUBLIC_API_URL: apiUrl },
         }
       : {
