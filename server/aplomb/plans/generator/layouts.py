@@ -263,7 +263,7 @@ MOBILITY_LAYOUTS: Layouts = {
             "hipsAndHamstrings",
             create_support_slots("squat", "hinge")
             + create_long_stretch_slots("hip-mobility", "hamstring-mobility")
-            + create_stretch_slots("ankle-mobility", "spine-mobility", "shoulder-mobility"),
+            + create_stretch_slots("ankle-mobility", "spine-mobility", "shoulder-mobility", "wrist-mobility"),
         ),
         SessionLayout(
             "anklesAndHips",
