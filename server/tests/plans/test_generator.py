@@ -8,7 +8,7 @@ from aplomb.plans.generator.layouts import LAYOUTS
 from aplomb.plans.generator.schedule import select_day_offsets
 from aplomb.plans.generator.sessions import WARM_UP_TARGETS
 from aplomb.plans.generator.slots import SessionName
-from aplomb.plans.generator.steps import FOCUS_BY_EXERCISE_ID, PREPARATORY_EXERCISE_IDS, PREREQUISITE_IDS
+from aplomb.plans.generator.steps import FOCUSES_BY_EXERCISE_ID, PREPARATORY_EXERCISE_IDS, PREREQUISITE_IDS
 from aplomb.plans.generator.targets import HEAVY_EXERCISE_IDS, REPS_BY_EXERCISE_ID
 from aplomb_dev.settings import REPOSITORY_DIRECTORY
 from tests.plans.trainees import MONDAY, describe_prescription, find_item, generate_year, list_items
@@ -108,6 +108,28 @@ def test_activity_level_sets_the_starting_exercise(activity_level, expected_id):
     assert find_item(week, "horizontal-push").exercise.id == expected_id
 
 
+def test_floor_substitute_replaces_an_equipment_exercise_for_one_week_only():
+    weeks = generate_year(equipment=["dip"], activity_level=4)
+
+    assert [describe_prescription(week, "dip") for week in weeks[9:12]] == [
+        ("dip", 4, 12),
+        ("sphinx-push-up", 4, 12),
+        ("dip", 4, 8),
+    ]
+
+
+def test_mobility_plan_has_no_jumps():
+    weeks = generate_year(focus="mobility")
+
+    assert all(EXERCISES["jump-squat"] not in list_exercises(week) for week in weeks)
+
+
+def test_skills_rest_is_shorter_after_the_easiest_exercises():
+    week = generate_year(focus="skills", activity_level=1)[0]
+
+    assert find_item(week, "horizontal-push").rest_sec == 90
+
+
 def test_self_assessment_refines_each_pattern_separately():
     week = generate_year(equipment=["bar"], activity_level=3, max_push_ups=0, max_pull_ups=15)[0]
 
@@ -152,7 +174,7 @@ def test_floor_pulls_do_not_start_a_new_bar_at_pull_ups():
 
 def test_rule_tables_name_catalog_exercises():
     exercise_ids = {
-        *FOCUS_BY_EXERCISE_ID,
+        *FOCUSES_BY_EXERCISE_ID,
         *HEAVY_EXERCISE_IDS,
         *PREPARATORY_EXERCISE_IDS,
         *PREREQUISITE_IDS,

@@ -8,6 +8,7 @@ from aplomb.plans.generator.steps import (
     EXPERT_WEEK_INDEX_BY_LEVEL,
     PREREQUISITE_IDS,
     get_step_level,
+    is_substitute,
     list_steps,
     list_variations,
 )
@@ -110,7 +111,8 @@ class ProgressionRules:
         rotation = [position.step, *list_variations(position.step, self._trainee)]
         exercise = rotation[(rotation.index(position.exercise) + 1) % len(rotation)]
         target_range = get_target_range(exercise, self._trainee.focus)
-        if len(rotation) == 1:
+        # A floor substitute interrupts the work on equipment, so it only serves as one light week.
+        if len(rotation) == 1 or (is_substitute(exercise) and not position.step.is_floor_only):
             target = target_range.maximum
         elif exercise == position.step:
             target = target_range.minimum

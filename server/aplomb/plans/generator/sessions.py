@@ -12,6 +12,7 @@ from aplomb.plans.generator.trainee import Trainee
 SessionFormat = Literal["sets", "circuit"]
 
 SECONDS_PER_REP = 2.5
+MAX_EASY_EXERCISE_REST_SEC = 90
 WARM_UP_REST_SEC = 10
 WARM_UP_TARGETS = {
     "marching-in-place": 60,
@@ -85,7 +86,9 @@ def create_items(layout: SessionLayout, positions: Positions) -> tuple[Item, ...
         if progression_id := next((key for key in slot.progression_ids if key in unused_positions), None):
             position = unused_positions.pop(progression_id)
             sets = slot.sets + 1 if position.has_added_set else slot.sets
-            items.append(Item(position.exercise, sets, position.target, slot.rest_sec))
+            is_easy = position.exercise.difficulty == 1
+            rest_sec = min(slot.rest_sec, MAX_EASY_EXERCISE_REST_SEC) if is_easy else slot.rest_sec
+            items.append(Item(position.exercise, sets, position.target, rest_sec))
     return tuple(items)
 
 

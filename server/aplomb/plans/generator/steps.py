@@ -8,12 +8,13 @@ from aplomb.plans.generator.trainee import Focus, Trainee
 # In these progressions the floor exercises are substitutes for missing equipment.
 EQUIPMENT_FIRST_PROGRESSION_IDS = frozenset({"dip", "horizontal-pull", "upper-back", "vertical-pull"})
 
-# These suit the rep range of one focus only.
-FOCUS_BY_EXERCISE_ID: dict[str, Focus] = {
-    "archer-pull-up": "skills",
-    "one-arm-push-up": "skills",
-    "wall-handstand-push-up": "skills",
-    "mountain-climber": "definition",
+# These suit the rep range or the purpose of some focuses only.
+FOCUSES_BY_EXERCISE_ID: dict[str, set[Focus]] = {
+    "archer-pull-up": {"skills"},
+    "jump-squat": {"mass", "definition", "skills"},
+    "mountain-climber": {"definition"},
+    "one-arm-push-up": {"skills"},
+    "wall-handstand-push-up": {"skills"},
 }
 
 # These only prepare a harder exercise, so a trainee never rotates back to them.
@@ -68,7 +69,7 @@ def list_suitable_exercises(progression_id: str, trainee: Trainee) -> tuple[Exer
         exercise
         for exercise in PROGRESSIONS[progression_id]
         if exercise.fits_equipment(trainee.equipment)
-        and FOCUS_BY_EXERCISE_ID.get(exercise.id, trainee.focus) == trainee.focus
+        and trainee.focus in FOCUSES_BY_EXERCISE_ID.get(exercise.id, {trainee.focus})
     )
 
 
