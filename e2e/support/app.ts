@@ -10,6 +10,7 @@ import type { Outcomes } from '../../dev/fakes/outcomes';
 import { seedAccount, type SeededAccount } from '../../dev/seed/seed-account';
 import type { AccountKind } from '../../dev/seed/test-logins';
 import { API_URL, DATABASE_URL } from './environment';
+import { applyFontScale } from './font-scale';
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../screenshots/output');
 const ANIMATION_DURATION_MS = 1000;
@@ -103,7 +104,9 @@ export class App {
   /** Writes screenshots/output/LOCALE/NAME.png. With isFull, the window grows to show all scrolled content. */
   async capture(name: string, { isFull = false } = {}): Promise<void> {
     const viewport = this.page.viewportSize();
-    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS / 2);
+    await applyFontScale(this.page);
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS / 2);
     if (isFull && viewport) {
       const overflow = await this.page.evaluate(() =>
         Math.max(
@@ -119,6 +122,8 @@ export class App {
       await this.page.setViewportSize({ ...viewport, height: viewport.height + Math.min(overflow, 2400) });
       await this.page.waitForTimeout(ANIMATION_DURATION_MS / 2);
     }
+    // Again, for the text that has mounted since.
+    await applyFontScale(this.page);
     await this.page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, this.locale, `${name}.png`) });
     if (isFull && viewport) await this.page.setViewportSize(viewport);
   }
