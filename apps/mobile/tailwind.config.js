@@ -9,6 +9,7 @@ module.exports = {
   darkMode: 'class',
   theme: {
     colors: { ...colors, transparent: 'transparent' },
-    fontFamily: fonts,
+    // NativeWind's native preset extends fontFamily with system fonts, which only another extension overrides.
+    extend: { fontFamily: fonts },
   },
 };
