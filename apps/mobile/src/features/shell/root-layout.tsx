@@ -1,6 +1,7 @@
 import '@/global.css';
 import '@/i18n';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -31,6 +32,11 @@ const NAVIGATION_THEME = {
 };
 
 const PERSISTED_STORES = [useDeviceSettings, useOnboardingDraft, usePendingLink];
+
+// By default React Query listens to a browser's events, so refetchOnReconnect would never run on a phone.
+onlineManager.setEventListener((setOnline) =>
+  NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
+);
 
 // A request fails at once when the phone is offline, instead of pausing, so that its screen can offer Retry.
 function createQueryClient(): QueryClient {

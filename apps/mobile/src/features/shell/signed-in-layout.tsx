@@ -21,6 +21,9 @@ function SignedInStack(): ReactNode {
         <Stack.Screen name="onboarding" options={{ gestureEnabled: false }} />
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="session" options={{ animation: 'slide_from_bottom', gestureEnabled: false }} />
+        {/* Since iOS 26 a swipe anywhere goes back, which would compete with these screens' horizontal drags. */}
+        <Stack.Screen name="compare" options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="projection" options={{ fullScreenGestureEnabled: false }} />
       </Stack>
       <Maintenance />
     </BottomSheetModalProvider>
