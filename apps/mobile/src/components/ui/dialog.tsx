@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './button';
 import { Text } from './text';
@@ -20,13 +20,18 @@ interface OpenDialog extends Confirmation {
 const useDialogStore = create<{ dialog: OpenDialog | null }>(() => ({ dialog: null }));
 
 function closeDialog(isConfirmed: boolean): void {
-  useDialogStore.getState().dialog?.resolve(isConfirmed);
-  useDialogStore.setState({ dialog: null });
+  const { dialog } = useDialogStore.getState();
+  dialog?.resolve(isConfirmed);
+  // Deferred, so that a follow-up dialog reuses the Modal: iOS cannot present one while it dismisses another.
+  setTimeout(() => {
+    if (useDialogStore.getState().dialog === dialog) useDialogStore.setState({ dialog: null });
+  });
 }
 
 /** Resolves to true when the user confirms. A dialog that is still open is cancelled. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
-  closeDialog(false);
+  useDialogStore.getState().dialog?.resolve(false);
+  Keyboard.dismiss();
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...confirmation, resolve } }));
 }
 

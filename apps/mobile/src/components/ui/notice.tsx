@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Icon, type LucideIcon } from './icon';
 import { mergeClasses } from './merge-classes';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const APPEARANCES = {
   muted: { icon: Info, classes: 'border-rule bg-card' },
@@ -26,10 +27,10 @@ interface NoticeProps {
 
 export function Notice({ message, title, tone = 'muted', icon, children }: NoticeProps): ReactNode {
   const appearance = APPEARANCES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
       className={mergeClasses('gap-3 rounded-xl border p-3.5', appearance.classes)}
     >
       <View className="flex-row gap-3">

@@ -1,13 +1,16 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { colors } from '@/theme';
@@ -28,6 +31,30 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       opacity={0.65}
       accessible={false}
     />
+  );
+}
+
+// The library's handle and background are screen reader stops with English labels.
+function Handle(props: BottomSheetHandleProps): ReactNode {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} indicatorStyle={{ backgroundColor: colors.accent, width: 36 }} />
+    </View>
+  );
+}
+
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
+  return (
+    <View pointerEvents={pointerEvents} style={[style, { backgroundColor: colors.card, borderRadius: 20 }]} />
+  );
+}
+
+/** VoiceOver skips only the siblings of a modal view, and this is the view that is a sibling of the screens. */
+function Container({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
   );
 }
 
@@ -63,6 +90,8 @@ function MountedSheet({
   useHardwareBack(isOpen, onClose);
 
   useEffect(() => {
+    // The keyboard of a field behind the sheet would cover it.
+    Keyboard.dismiss();
     if (isOpen) modalRef.current?.present();
     else modalRef.current?.dismiss();
   }, [isOpen]);
@@ -83,14 +112,17 @@ function MountedSheet({
       topInset={insets.top}
       maxDynamicContentSize={height * 0.9 - insets.top}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.card, borderRadius: 20 }}
-      handleIndicatorStyle={{ backgroundColor: colors.accent, width: 36 }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      containerComponent={Container}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-modal
           aria-label={title}
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           className="gap-4 px-5"
           style={{ paddingBottom: Math.max(insets.bottom + 14, MIN_BOTTOM_PADDING) }}

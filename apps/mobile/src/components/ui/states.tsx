@@ -8,6 +8,7 @@ import { Icon, type LucideIcon } from './icon';
 import { Notice } from './notice';
 import { Skeleton } from './skeleton';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -52,6 +53,7 @@ interface NeedsConnectionProps {
 /** The one state of every action that needs the server. */
 export function NeedsConnection({ onRetry, isRetrying, message }: NeedsConnectionProps): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(t('needsConnection.title'));
   return (
     <Notice
       tone="warning"

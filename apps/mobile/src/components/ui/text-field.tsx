@@ -10,6 +10,7 @@ import { Icon } from './icon';
 import { mergeClasses } from './merge-classes';
 import { IsInSheetContext } from './sheet';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const styles = StyleSheet.create({
   input: {
@@ -62,9 +63,10 @@ function InputBox({ hasError = false, left, right, onBlur, style, ...props }: In
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text variant="secondary" tone="danger" role="alert" aria-live="polite">
+    <Text variant="secondary" tone="danger" role="alert">
       {message}
     </Text>
   );

@@ -47,10 +47,18 @@ interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone, className, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  tone,
+  className,
+  'aria-live': liveRegion,
+  ...props
+}: TextProps): ReactNode {
   const defaultTone = MUTED_VARIANTS.includes(variant) ? 'muted' : 'foreground';
   return (
     <NativeText
+      // Unlike View, the native Text does not translate aria-live.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.3 : 2}
       className={mergeClasses(getTextClasses({ variant, tone: tone ?? defaultTone }), className)}
       {...props}
