@@ -9,6 +9,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { NeedsConnection } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
 import { useFormat } from '@/i18n/use-format';
 
 import { isRejection } from './photo-status';
@@ -27,15 +28,19 @@ interface PhotoReviewProps {
 /** Previews a picked photo, uploads it, and reports whether it could be read. */
 export function PhotoReview({ header, draft, submitLabel, onRetake, onDone }: PhotoReviewProps): ReactNode {
   const { t } = useTranslation(['photos', 'common']);
-  const upload = useDayOneUpload();
+  const upload = useDayOneUpload(draft);
   const rejection = upload.data !== undefined && isRejection(upload.data) ? upload.data : null;
 
   function startUpload(): void {
-    upload.mutate(draft, {
+    upload.mutate(undefined, {
       onSuccess(status) {
         if (!isRejection(status)) onDone();
       },
     });
+  }
+
+  function keepRejectedPhoto(): void {
+    upload.keepPhoto().then(onDone, () => showToast({ message: t('common:saveFailed'), isError: true }));
   }
 
   function renderActions(): ReactNode {
@@ -44,7 +49,7 @@ export function PhotoReview({ header, draft, submitLabel, onRetake, onDone }: Ph
       return (
         <>
           <Button label={t('review.retake')} onPress={onRetake} />
-          <Button label={t('review.numbersOnly')} variant="link" onPress={onDone} />
+          <Button label={t('review.numbersOnly')} variant="link" onPress={keepRejectedPhoto} />
         </>
       );
     }

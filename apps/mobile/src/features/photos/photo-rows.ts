@@ -43,3 +43,11 @@ export function replaceDayOnePhoto(
     await upsertRows(transaction, photos, [photos.id], [{ id, takenAt, kind: 'dayOne', state: 'uploaded' }]);
   });
 }
+
+/** Queues the deletion of a day-one upload, whether or not a sync has already listed it on this phone. */
+export function discardDayOnePhoto(
+  database: Queryable,
+  { id, takenAt }: Pick<Photo, 'id' | 'takenAt'>,
+): Promise<void> {
+  return upsertRows(database, photos, [photos.id], [{ id, takenAt, kind: 'dayOne', state: 'deleted' }]);
+}

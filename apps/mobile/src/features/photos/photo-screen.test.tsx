@@ -5,7 +5,7 @@ import type { PhotoUploader } from '@/services/photo-uploader';
 import { createProjectionResponse } from '@/testing/projection-fixtures';
 import { renderApp } from '@/testing/render-app';
 
-import { readPhotos } from './photo-rows';
+import { readPhotos, replaceDayOnePhoto } from './photo-rows';
 
 const mockJpegUri = 'data:image/jpeg;base64,/9j/';
 const mockImageContext = { renderAsync: jest.fn(), resize: jest.fn() };
@@ -17,6 +17,8 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-camera', () => ({ useCameraPermissions: () => [null, async () => ({ granted: false })] }));
+
+const EARLIER_PHOTO = { id: '0b0e7c3e-5f0a-4c57-9d53-6f1f3a1c2b77', takenAt: '2026-11-02T08:00:00.000Z' };
 
 const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTimeAsync });
 const upload = jest.fn<ReturnType<PhotoUploader['upload']>, Parameters<PhotoUploader['upload']>>();
@@ -147,4 +149,31 @@ it('says why a photo could not be read, and replaces it with the retake', async 
 
   await screen.findByText('From your numbers, adjusted by your photo');
   expect(await readPhotos(database)).toMatchObject([{ id: upload.mock.lastCall?.[0].fields.id }]);
+});
+
+describe('with an earlier day-one photo and an unreadable new one', () => {
+  async function submitUnreadablePhoto() {
+    upload.mockResolvedValue(createUploadResponse('no_person'));
+    const { database } = await renderPhotoStep();
+    await act(() => replaceDayOnePhoto(database, EARLIER_PHOTO));
+    await submitLibraryPhoto();
+    await screen.findByRole('button', { name: /^Keep it/ });
+    return database;
+  }
+
+  it('keeps the earlier photo when the user discards the new one', async () => {
+    const database = await submitUnreadablePhoto();
+
+    await pressButton('Retake photo');
+
+    expect(await readPhotos(database)).toMatchObject([EARLIER_PHOTO]);
+  });
+
+  it('replaces the earlier photo when the user keeps the new one', async () => {
+    const database = await submitUnreadablePhoto();
+
+    await user.press(screen.getByRole('button', { name: /^Keep it/ }));
+
+    expect(await readPhotos(database)).toMatchObject([{ id: upload.mock.lastCall?.[0].fields.id }]);
+  });
 });

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { replaceDayOnePhoto } from './photo-rows';
+import { discardDayOnePhoto, replaceDayOnePhoto } from './photo-rows';
+import { isRejection } from './photo-status';
 import { uploadPhoto } from './transfers';
 import { usePhotoContext } from './use-photo-context';
 
@@ -12,17 +13,33 @@ export interface PhotoDraft {
   fileUri: string;
 }
 
-/** Uploads a draft while the user waits, and makes it the day-one photo. Resolves with what the server read. */
-export function useDayOneUpload() {
+/**
+ * Uploads draft while the user waits, and resolves with what the server read. A readable draft becomes the day-one
+ * photo; a rejected one only through keepPhoto. On unmount, an upload that did not become the day-one photo is deleted.
+ */
+export function useDayOneUpload(draft: PhotoDraft) {
   const context = usePhotoContext();
   const { account, photoStore } = context;
   const [progress, setProgress] = useState(0);
   const controllerRef = useRef<AbortController>(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const isKeptRef = useRef(false);
+
+  const discardUpload = useEffectEvent(() => {
+    if (!controllerRef.current || isKeptRef.current) return;
+    controllerRef.current.abort();
+    // It rejects only when the database closes at sign-out.
+    discardDayOnePhoto(account.database, draft).catch(() => undefined);
+  });
+  useEffect(() => () => discardUpload(), []);
+
+  function keepPhoto(): Promise<void> {
+    isKeptRef.current = true;
+    return replaceDayOnePhoto(account.database, draft);
+  }
 
   const mutation = useMutation({
     networkMode: 'always',
-    async mutationFn(draft: PhotoDraft) {
+    async mutationFn() {
       const controller = new AbortController();
       controllerRef.current = controller;
       setProgress(0);
@@ -33,7 +50,7 @@ export function useDayOneUpload() {
         onProgress: setProgress,
       });
       await photoStore.save({ userId: account.user.id, photoId: draft.id }, draft.fileUri);
-      await replaceDayOnePhoto(account.database, draft);
+      if (!isRejection(status)) await keepPhoto();
       return status;
     },
   });
@@ -43,5 +60,5 @@ export function useDayOneUpload() {
     mutation.reset();
   }
 
-  return { ...mutation, progress, cancelUpload };
+  return { ...mutation, progress, cancelUpload, keepPhoto };
 }
