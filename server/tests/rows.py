@@ -12,6 +12,7 @@ ROW_FIELDS = {
         "heightCm": 168,
         "startWeightKg": 64.5,
         "targetWeightKg": 61,
+        "targetChangedOn": "2027-01-04",
         "activityLevel": 3,
         "maxPushUps": 8,
         "maxPullUps": None,

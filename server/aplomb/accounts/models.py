@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import BigInteger
@@ -39,6 +39,7 @@ class Profile(SyncedModel):
     height_cm: Mapped[float]
     start_weight_kg: Mapped[float]
     target_weight_kg: Mapped[float]
+    target_changed_on: Mapped[date | None]
     activity_level: Mapped[int]
     max_push_ups: Mapped[int | None]
     max_pull_ups: Mapped[int | None]

@@ -11,6 +11,7 @@ from aplomb.schemas import (
     ActivityLevel,
     ApiModel,
     HeightCm,
+    LocalDate,
     Locale,
     MaxRepCount,
     Sex,
@@ -41,6 +42,7 @@ class ProfileRow(SyncedRow):
     height_cm: HeightCm
     start_weight_kg: WeightKg
     target_weight_kg: WeightKg
+    target_changed_on: LocalDate | None = None
     activity_level: ActivityLevel
     max_push_ups: MaxRepCount | None = None
     max_pull_ups: MaxRepCount | None = None

@@ -1,11 +1,25 @@
+import type { LocalDate } from '@aplomb/core';
+
 import type { Queryable } from './database';
 import { readRow } from './reads';
 import { PREFERENCES_ID, PROFILE_ID } from './row-ids';
 import { preferences, profiles, type Preferences, type Profile } from './schema/account';
+import type { RowInput } from './synced-tables';
 import { writeGeneratedRows, writeRows } from './writes';
 
 export function readProfile(database: Queryable): Promise<Profile | null> {
   return readRow(database, profiles, PROFILE_ID);
+}
+
+export type ProfileInput = Omit<RowInput<typeof profiles>, 'id' | 'targetChangedOn'>;
+
+export function saveProfile(database: Queryable, profile: ProfileInput, today: LocalDate): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const stored = await readProfile(transaction);
+    const hasTargetChanged = stored !== null && stored.targetWeightKg !== profile.targetWeightKg;
+    const targetChangedOn = hasTargetChanged ? today : stored?.targetChangedOn;
+    await writeRows(transaction, profiles, [{ ...profile, targetChangedOn, id: PROFILE_ID }]);
+  });
 }
 
 export function readPreferences(database: Queryable): Promise<Preferences | null> {

@@ -1,18 +1,15 @@
-import { readProfile } from '@/db/account';
-import { PROFILE_ID } from '@/db/row-ids';
+import { readProfile, saveProfile, type ProfileInput } from '@/db/account';
 import { profiles } from '@/db/schema/account';
-import type { RowInput } from '@/db/synced-tables';
-import { writeRows } from '@/db/writes';
 
 import { useLocalMutation } from './use-local-mutation';
 import { useLocalQuery } from './use-local-query';
+import { useToday } from './use-today';
 
 export function useProfile() {
   return useLocalQuery({ key: ['profile'], tables: [profiles], read: readProfile });
 }
 
 export function useSaveProfile() {
-  return useLocalMutation((database, profile: Omit<RowInput<typeof profiles>, 'id'>) =>
-    writeRows(database, profiles, [{ ...profile, id: PROFILE_ID }]),
-  );
+  const today = useToday();
+  return useLocalMutation((database, profile: ProfileInput) => saveProfile(database, profile, today));
 }

@@ -1,4 +1,4 @@
-import { LOCALES, SEXES, UNIT_SYSTEMS } from '@aplomb/core';
+import { DIETARY_RESTRICTIONS, LOCALES, SEXES, UNIT_SYSTEMS } from '@aplomb/core';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSelectSchema } from 'drizzle-valibot';
 import * as v from 'valibot';
@@ -12,6 +12,8 @@ export const profiles = sqliteTable('profiles', {
   heightCm: real().notNull(),
   startWeightKg: real().notNull(),
   targetWeightKg: real().notNull(),
+  /** Null while targetWeightKg is the first one. A projection starts again on this date. */
+  targetChangedOn: text(),
   activityLevel: integer().notNull(),
   maxPushUps: integer(),
   maxPullUps: integer(),
@@ -20,9 +22,7 @@ export const profiles = sqliteTable('profiles', {
 export const profileSchema = createSelectSchema(profiles);
 export type Profile = typeof profiles.$inferSelect;
 
-const dietaryRestrictionsSchema = v.array(
-  v.picklist(['vegetarian', 'vegan', 'noPork', 'noFish', 'glutenFree', 'lactoseFree', 'nutFree']),
-);
+const dietaryRestrictionsSchema = v.array(v.picklist(DIETARY_RESTRICTIONS));
 
 export const preferences = sqliteTable('preferences', {
   ...syncColumns,

@@ -25,7 +25,7 @@ import type { Formatter } from '@/i18n/formatter';
 import { allowBlank, useFieldSchemas } from '@/i18n/use-field-schemas';
 import { useFormat } from '@/i18n/use-format';
 
-export type ProfileValues = Omit<Profile, 'id' | 'updatedAt' | 'deletedAt'>;
+export type ProfileValues = Omit<Profile, 'id' | 'updatedAt' | 'deletedAt' | 'targetChangedOn'>;
 
 export interface ProfileFormInput {
   sex: string;

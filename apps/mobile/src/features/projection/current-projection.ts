@@ -60,11 +60,10 @@ export function parseResponse(response: unknown, { input, photoId }: ProjectionR
 }
 
 /** The later of the dates on which the focus and the target were set. */
-function getStartDate(plan: Plan, profile: Profile): LocalDate {
+function getStartDate(plan: Plan, { targetChangedOn }: Profile): LocalDate {
   const generatedDate = toLocalDate(Date.parse(plan.generatedAt));
   const planDate = generatedDate < plan.startDate ? generatedDate : plan.startDate;
-  const profileDate = toLocalDate(Date.parse(profile.updatedAt));
-  return profileDate > planDate ? profileDate : planDate;
+  return targetChangedOn !== null && targetChangedOn > planDate ? targetChangedOn : planDate;
 }
 
 /** The projection for the profile and the active plan, or null before onboarding has made them. */
