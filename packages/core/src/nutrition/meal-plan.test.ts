@@ -78,6 +78,19 @@ describe('planMeals', () => {
     expect(listRecipeIds(meals)).toEqual(listRecipeIds(currentMeals));
   });
 
+  it('keeps a swap when the protein target is out of reach either way', () => {
+    const request = {
+      restrictions: ['vegetarian'],
+      target: { kcal: 1300, proteinG: 130, carbsG: 78, fatG: 52 },
+    } as const;
+    const swappedLunch = createMeal({ recipe: getRecipe('lentil-tomato-soup'), servings: 0.75 });
+    const currentMeals = planWeek(request).map((meal, index) => (index === 1 ? swappedLunch : meal));
+
+    const meals = planWeek({ ...request, target: { ...request.target, kcal: 1295 }, currentMeals });
+
+    expect(listRecipeIds(meals)).toEqual(listRecipeIds(currentMeals));
+  });
+
   it('replaces only the meal that a new restriction excludes', () => {
     const currentMeals = planWeek({ restrictions: ['noPork'] });
     const hamLunch = createMeal({ recipe: getRecipe('ham-lentil-salad') });

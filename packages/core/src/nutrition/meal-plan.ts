@@ -7,7 +7,7 @@ import {
   calculateServingsCost,
   type RecipeContext,
 } from './meal-costs';
-import { sumMeals, type PlannedMeal } from './meals';
+import { calculateShortfall, sumMeals, type PlannedMeal } from './meals';
 import { sumNutrients, type Nutrients } from './nutrients';
 import { fitsRestrictions, listAllowedRecipes, type DietaryRestriction } from './restrictions';
 import { calculateRecipeIntake, fitServings, getServingsRange, SERVINGS_STEP } from './servings';
@@ -26,6 +26,11 @@ interface MealOption {
   meal: PlannedMeal;
   nutrients: Nutrients;
   cost: number;
+}
+
+interface Slot {
+  currentMeal: PlannedMeal | undefined;
+  options: MealOption[];
 }
 
 const ENERGY_SHARES: Record<MealType, number> = { breakfast: 0.25, lunch: 0.32, snack: 0.11, dinner: 0.32 };
@@ -114,6 +119,36 @@ function chooseMeals(
   return slots.map(({ choice }) => choice.meal);
 }
 
+/** 0 within both bounds. Missing the calorie bound ranks worse than missing the protein bound. */
+function rankShortfall(dayMeals: readonly PlannedMeal[], target: Nutrients): number {
+  const { kcalDifference, missingProteinG } = calculateShortfall(sumMeals(dayMeals), target);
+  return (kcalDifference === 0 ? 0 : 2) + (missingProteinG === 0 ? 0 : 1);
+}
+
+/** Keeps the current recipes, which the user may have chosen or shopped for, unless other ones meet a missed bound. */
+function planDay(
+  slots: readonly Slot[],
+  fixedMeals: readonly PlannedMeal[],
+  target: Nutrients,
+): PlannedMeal[] {
+  const fixedTotal = sumMeals(fixedMeals);
+  const replannedMeals = chooseMeals(
+    slots.map(({ options }) => options),
+    fixedTotal,
+    target,
+  );
+  if (slots.every(({ currentMeal }) => !currentMeal)) return replannedMeals;
+
+  const rescalingOptions = slots.map(({ currentMeal, options }) =>
+    currentMeal ? options.filter(({ meal }) => meal.recipe.id === currentMeal.recipe.id) : options,
+  );
+  const rescaledMeals = chooseMeals(rescalingOptions, fixedTotal, target);
+  const isReplanningBetter =
+    rankShortfall([...fixedMeals, ...replannedMeals], target) <
+    rankShortfall([...fixedMeals, ...rescaledMeals], target);
+  return isReplanningBetter ? replannedMeals : rescaledMeals;
+}
+
 /** Returns a meal for every slot of `days` that has no fixed meal. The same request gives the same plan. */
 export function planMeals({
   days,
@@ -136,13 +171,14 @@ export function planMeals({
       otherMeals.flatMap(({ recipe }) => recipe.ingredients.map(({ foodId }) => foodId)),
     );
 
-    const optionsBySlot = openMealTypes.map((mealType) => {
+    const slots = openMealTypes.map((mealType) => {
       const recipes = allowedRecipes.filter((recipe) => recipe.mealType === mealType);
       const idealKcal = ((target.kcal - fixedTotal.kcal) * ENERGY_SHARES[mealType]) / openShare;
       const currentMeal = adjustableMeals.find((meal) => meal.date === date && meal.mealType === mealType);
-      return listOptions(recipes, idealKcal, target.kcal, { date, currentMeal, otherMeals, otherFoodIds });
+      const context = { date, currentMeal, otherMeals, otherFoodIds };
+      return { currentMeal, options: listOptions(recipes, idealKcal, target.kcal, context) };
     });
-    const dayMeals = chooseMeals(optionsBySlot, fixedTotal, target);
+    const dayMeals = planDay(slots, fixedDayMeals, target);
     adjustableMeals = [...adjustableMeals.filter((meal) => meal.date !== date), ...dayMeals];
     return dayMeals;
   });
