@@ -28,7 +28,7 @@ export interface NutritionTargetBreakdown {
 export const PROTEIN_GRAMS_PER_KG = 2;
 export const FAT_GRAMS_PER_KG = 0.8;
 
-const ADJUSTMENT_KCAL_BY_FOCUS: Record<Focus, number> = {
+export const ADJUSTMENT_KCAL_BY_FOCUS: Record<Focus, number> = {
   mass: 300,
   definition: -400,
   skills: 0,
@@ -36,8 +36,13 @@ const ADJUSTMENT_KCAL_BY_FOCUS: Record<Focus, number> = {
 };
 
 /** Mifflin-St Jeor equation. */
-function calculateBasalKcal({ sex, age, heightCm, weightKg }: NutritionTargetInput): number {
+export function calculateBasalKcal({ sex, age, heightCm, weightKg }: NutritionTargetInput): number {
   return 10 * weightKg + 6.25 * heightCm - 5 * age + (sex === 'm' ? 5 : -161);
+}
+
+export function calculateActivityFactor(sessionsPerWeek: number): number {
+  // 1.2 + 0.1 * sessionsPerWeek / 2, as one division to avoid floating-point error in the sum.
+  return (24 + sessionsPerWeek) / 20;
 }
 
 function applyFocus(
@@ -69,8 +74,7 @@ function splitMacros(kcal: number, weightKg: number) {
 
 export function explainNutritionTarget(input: NutritionTargetInput): NutritionTargetBreakdown {
   const basalKcal = calculateBasalKcal(input);
-  // 1.2 + 0.1 * sessionsPerWeek / 2, as one division to avoid floating-point error in the sum.
-  const activityFactor = (24 + input.sessionsPerWeek) / 20;
+  const activityFactor = calculateActivityFactor(input.sessionsPerWeek);
   const maintenanceKcal = basalKcal * activityFactor;
   const { kcal, deficitLimit } = applyFocus(input, basalKcal, maintenanceKcal);
 

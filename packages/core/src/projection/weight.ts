@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK, UNDERWEIGHT_BMI, WEIGHT_KG_RANGE, type Range } from '../basics';
+import { ADJUSTMENT_KCAL_BY_FOCUS, calculateActivityFactor, calculateBasalKcal } from '../nutrition/targets';
 import type { ProjectionInput } from './types';
 
 export const MAX_WEEKLY_LOSS = 0.0075;
@@ -7,8 +8,8 @@ export const TARGET_TOLERANCE_KG = 0.5;
 /** Day-to-day fluctuation, as a share of the starting weight. */
 export const MIN_RANGE_WIDTH = 0.02;
 
-const SURPLUS_KCAL = 300;
-const DEFICIT_KCAL = 400;
+const SURPLUS_KCAL = ADJUSTMENT_KCAL_BY_FOCUS.mass;
+const DEFICIT_KCAL = -ADJUSTMENT_KCAL_BY_FOCUS.definition;
 const KCAL_PER_KG = 7700;
 /** The slow end of the range, as a share of the plan's full pace. */
 const SLOW_PACE = 0.6;
@@ -46,12 +47,10 @@ export function calculateFloorWeight({ weightKg, heightCm }: ProjectionInput): n
   return Math.min(weightKg, Math.max(WEIGHT_KG_RANGE.min, UNDERWEIGHT_BMI * (heightCm / 100) ** 2));
 }
 
-function calculateWeeklyLoss(
-  { sex, age, heightCm, sessionsPerWeek }: ProjectionInput,
-  weightKg: number,
-): number {
-  // The calorie target never goes under the Mifflin-St Jeor BMR, which limits a light person's deficit.
-  const bmrKcal = 10 * weightKg + 6.25 * heightCm - 5 * age + (sex === 'm' ? 5 : -161);
-  const deficitKcal = Math.min(DEFICIT_KCAL, bmrKcal * (0.2 + 0.05 * sessionsPerWeek));
+function calculateWeeklyLoss(input: ProjectionInput, weightKg: number): number {
+  // The calorie target never goes under the basal rate, which limits a light person's deficit.
+  const activityKcal =
+    calculateBasalKcal({ ...input, weightKg }) * (calculateActivityFactor(input.sessionsPerWeek) - 1);
+  const deficitKcal = Math.min(DEFICIT_KCAL, activityKcal);
   return Math.min((deficitKcal * DAYS_PER_WEEK) / KCAL_PER_KG, MAX_WEEKLY_LOSS * weightKg);
 }
