@@ -45,10 +45,26 @@ describe('searchFoods', () => {
     ['b', 'en', 'Banana'],
     ['ban', 'en', 'Banana'],
     ['zucchini', 'en', 'Courgette'],
+    ['burger', 'en', 'Hamburger'],
+    ['corn', 'en', 'Sweetcorn'],
+    ['potato', 'en', 'Potatoes, boiled'],
+    ['skim milk', 'en', 'Skimmed milk'],
+    ['riz cuit', 'fr', 'Riz blanc cuit'],
+    ['poulet grillé', 'fr', 'Blanc de poulet cuit'],
     ['pomme', 'fr', 'Pomme'],
     ['poulet', 'fr', 'Blanc de poulet cuit'],
     ['the', 'fr', 'Thé'],
   ] as const)('ranks the plain food first for "%s"', (query, locale, expectedName) => {
+    expect(getFirstName(query, locale)).toBe(expectedName);
+  });
+
+  it.each([
+    ['2 eggs', 'en', 'Egg'],
+    ['100g rice', 'en', 'White rice, cooked'],
+    ['2 glasses of milk', 'en', 'Semi-skimmed milk'],
+    ['1,5 kg de pommes', 'fr', 'Pomme'],
+    ['verre d’eau', 'fr', 'Eau'],
+  ] as const)('ignores the amount in "%s"', (query, locale, expectedName) => {
     expect(getFirstName(query, locale)).toBe(expectedName);
   });
 

@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch';
 
-import { splitWords, stemWord } from './search-terms';
+import { removeAmount, splitWords, stemWord } from './search-terms';
 
 export interface SearchEntry<Item> {
   item: Item;
@@ -119,7 +119,8 @@ export function createSearchIndex<Item>(entries: readonly SearchEntry<Item>[]): 
     return [];
   }
 
-  function search(query: string): Item[] {
+  function search(typedQuery: string): Item[] {
+    const query = removeAmount(typedQuery);
     const queryText = splitWords(query).join(' ');
     // One letter starts a word in up to half of all entries, which is slow to score and of no use to the user.
     const matches = queryText.length === 1 ? findByInitial(queryText) : findByTerms(query);

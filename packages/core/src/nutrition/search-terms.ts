@@ -1,4 +1,12 @@
 const MIN_PLURAL_LENGTH = 4;
+const LEADING_QUANTITY = /^\s*\d+([.,]\d+)?\s*(g|kg|ml|cl)?\s+(?=[^\s%])/i;
+const LEADING_CONTAINER =
+  /^\s*(glass|cup|bowl|slice|verre|tasse|bol|tranche)e?s?\s+(of\s+|de\s+|d['’])(?=\S)/i;
+
+/** "2 eggs" and "glass of milk" name the foods "eggs" and "milk". */
+export function removeAmount(query: string): string {
+  return query.replace(LEADING_QUANTITY, '').replace(LEADING_CONTAINER, '');
+}
 
 /** Lower-case words without accents, ligatures or punctuation. Unicode decomposition leaves œ and æ intact. */
 export function splitWords(text: string): string[] {

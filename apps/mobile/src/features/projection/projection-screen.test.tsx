@@ -38,7 +38,7 @@ it('writes the summary in the language and units of the user', async () => {
   await renderProjection({ deviceSettings: { locale: 'fr', units: 'lb' } });
 
   expect(
-    await screen.findByText(/166 à 170\slb, avec 18 à 24\s% de masse grasse en avril 2027/),
+    await screen.findByText(/166 à 170\slb en avril 2027, avec 18 à 24\s% de masse grasse/),
   ).toBeOnTheScreen();
 });
 
