@@ -1,3 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays, addMonths, toLocalDate, type Locale } from '@aplomb/core';
+
+import { createAccountChanges } from '../../dev/seed/account-changes';
+import { toTimestamp, type Change } from '../../dev/seed/changes';
+import { createCheckIns } from '../../dev/seed/check-ins';
+import { PERSONAS } from '../../dev/seed/personas';
+import type { SeededAccount } from '../../dev/seed/seed-account';
+import { postReceipt, pushChanges } from '../../dev/seed/seed-client';
 import { test, type App } from '../support/app';
 import { attachCheckInPhoto, fillCheckIn } from '../support/check-in';
 
@@ -7,6 +17,35 @@ async function scrollToText(app: App, key: string): Promise<void> {
     .filter({ visible: true })
     .first()
     .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+/** Without session logs, whose restore would dominate the run. */
+async function seedYearOfCheckIns(account: SeededAccount, locale: Locale): Promise<void> {
+  const today = toLocalDate(Date.now());
+  const startDate = addDays(today, -357);
+  const { focus, sessionsPerWeek, equipment, activityLevel } = PERSONAS[locale];
+  await postReceipt(account, {
+    productId: 'pass_12',
+    purchasedAt: toTimestamp(startDate, 0),
+    expiresAt: toTimestamp(addMonths(startDate, 12), 0),
+  });
+  await account.api.POST('/plans', {
+    body: {
+      id: randomUUID(),
+      focus,
+      sessionsPerWeek,
+      equipment,
+      activityLevel,
+      horizonMonths: 12,
+      weekdays: [1, 2, 4, 5],
+      localDate: startDate,
+      disclaimerAcknowledged: true,
+    },
+  });
+  await pushChanges(account, [
+    ...createAccountChanges(locale, startDate, today),
+    ...createCheckIns(PERSONAS[locale], startDate, today).map((row): Change => ({ table: 'checkIns', row })),
+  ]);
 }
 
 test('progress with ten weeks of history', async ({ app, page }) => {
@@ -79,7 +118,7 @@ test('progress on day one', async ({ app, page }) => {
 });
 
 test('progress after a year', async ({ app }) => {
-  await app.signIn('paid', { historyWeeks: 50 });
+  await app.signIn('new', { prepare: (account) => seedYearOfCheckIns(account, app.locale) });
   await app.openTab('progress');
   await app.getControl('radio', 'progress:period.year').click();
   await app.expectText('progress:weight.projectedRange');

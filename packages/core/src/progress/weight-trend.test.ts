@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import {
   assessWeightTrend,
+  calculateTargetProgress,
   getProjectedRange,
   listProjectedRanges,
   type WeightProjection,
@@ -58,5 +59,24 @@ describe('assessWeightTrend', () => {
     { name: 'maintenance', projection: MAINTENANCE, targetKg: 80, weightKg: 78, expected: 'below' },
   ])('is $expected at $weightKg kg in a $name projection', ({ projection, targetKg, weightKg, expected }) => {
     expect(assessWeightTrend(projection, { date: MONTH_3, weightKg }, targetKg).status).toBe(expected);
+  });
+});
+
+describe('calculateTargetProgress', () => {
+  it.each([
+    { name: 'half of a loss', projectionStartKg: 90, currentKg: 85, targetKg: 80, expected: 0.5 },
+    {
+      name: 'a loss that spans two plans',
+      projectionStartKg: 86,
+      currentKg: 85,
+      targetKg: 80,
+      expected: 0.5,
+    },
+    { name: 'a loss past the target', projectionStartKg: 90, currentKg: 78, targetKg: 80, expected: 1 },
+    { name: 'a gain after a loss', projectionStartKg: 75, currentKg: 76, targetKg: 80, expected: 0.2 },
+    { name: 'a gain during a loss', projectionStartKg: 90, currentKg: 92, targetKg: 80, expected: 0 },
+    { name: 'a drift from a held weight', projectionStartKg: 90, currentKg: 92, targetKg: 90, expected: 0 },
+  ])('is $expected for $name', ({ expected, projectionStartKg, currentKg, targetKg }) => {
+    expect(calculateTargetProgress({ dayOneKg: 90, projectionStartKg, currentKg, targetKg })).toBe(expected);
   });
 });

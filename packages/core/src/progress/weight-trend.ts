@@ -1,5 +1,6 @@
 import {
   addDays,
+  clamp,
   countDaysBetween,
   DAYS_PER_WEEK,
   roundTo,
@@ -80,7 +81,7 @@ function getChangeDirection(changeKg: number): number {
 }
 
 /** True at the target, and past it in the direction of the change from startKg. */
-export function hasReachedTarget(startKg: number, currentKg: number, targetKg: number): boolean {
+function hasReachedTarget(startKg: number, currentKg: number, targetKg: number): boolean {
   const remainingDirection = getChangeDirection(targetKg - currentKg);
   return remainingDirection === 0 || remainingDirection === -getChangeDirection(targetKg - startKg);
 }
@@ -115,4 +116,26 @@ export function assessWeightTrend(
     status: getTrendStatus(projection, current, targetKg),
     rangeKg: getProjectedRange(projection, current.date),
   };
+}
+
+interface TargetWeights {
+  dayOneKg: number;
+  projectionStartKg: number;
+  currentKg: number;
+  targetKg: number;
+}
+
+/** From 0 to 1. It counts from day one, or from the projection's start when the target has since changed direction. */
+export function calculateTargetProgress({
+  dayOneKg,
+  projectionStartKg,
+  currentKg,
+  targetKg,
+}: TargetWeights): number {
+  const isReversed =
+    getChangeDirection(targetKg - projectionStartKg) === -getChangeDirection(targetKg - dayOneKg);
+  const startKg = isReversed || targetKg === dayOneKg ? projectionStartKg : dayOneKg;
+  if (hasReachedTarget(startKg, currentKg, targetKg)) return 1;
+  if (getChangeDirection(targetKg - startKg) === 0) return 0;
+  return clamp((currentKg - startKg) / (targetKg - startKg), { min: 0, max: 1 });
 }

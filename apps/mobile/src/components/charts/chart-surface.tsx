@@ -59,7 +59,8 @@ export function ChartSurface(props: ChartSurfaceProps): ReactNode {
       <View
         accessible
         collapsable={false}
-        role={isSelectable ? 'slider' : 'img'}
+        // The `slider` role does not give the adjustable trait on iOS.
+        accessibilityRole={isSelectable ? 'adjustable' : 'image'}
         aria-label={summary}
         {...(isSelectable && {
           'aria-valuemin': 0,

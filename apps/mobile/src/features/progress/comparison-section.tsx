@@ -1,4 +1,4 @@
-import { estimateFigureBodyFat, hasReachedTarget } from '@aplomb/core';
+import { calculateTargetProgress, estimateFigureBodyFat } from '@aplomb/core';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Columns2 from 'lucide-react-native/icons/columns-2';
@@ -31,7 +31,12 @@ export function ComparisonSection({ progress, projection }: ComparisonSectionPro
   const { profile, dayOne, current, latestPhotoCheckIn } = progress;
   const targetKg = profile.targetWeightKg;
   const dayOnePhotoId = projection.dayOnePhoto?.id;
-  const isReached = hasReachedTarget(dayOne.weightKg, current.weightKg, targetKg);
+  const targetProgress = calculateTargetProgress({
+    dayOneKg: dayOne.weightKg,
+    projectionStartKg: projection.input.weightKg,
+    currentKg: current.weightKg,
+    targetKg,
+  });
   const columns = [
     {
       name: 'dayOne',
@@ -52,9 +57,10 @@ export function ComparisonSection({ progress, projection }: ComparisonSectionPro
       name: 'target',
       weightKg: targetKg,
       photoId: null,
-      caption: isReached
-        ? t('comparison.reached')
-        : t('comparison.remaining', { weight: formatWeight(Math.abs(targetKg - current.weightKg)) }),
+      caption:
+        targetProgress === 1
+          ? t('comparison.reached')
+          : t('comparison.remaining', { weight: formatWeight(Math.abs(targetKg - current.weightKg)) }),
     },
   ] as const;
 
@@ -100,14 +106,7 @@ export function ComparisonSection({ progress, projection }: ComparisonSectionPro
           </View>
         ))}
       </View>
-      {targetKg !== dayOne.weightKg && (
-        <ProgressBar
-          label={t('comparison.progress')}
-          fraction={
-            isReached ? 1 : Math.max(0, (current.weightKg - dayOne.weightKg) / (targetKg - dayOne.weightKg))
-          }
-        />
-      )}
+      <ProgressBar label={t('comparison.progress')} fraction={targetProgress} />
       <Text variant="hint">
         {t(latestPhotoCheckIn ? 'comparison.disclaimer' : 'comparison.addPhotoHint')}
       </Text>

@@ -63,7 +63,7 @@ export function PhotoComparator({ before, after }: Record<'before' | 'after', Pr
       <View
         accessible
         collapsable={false}
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('comparator.slider', { beforeDate, afterDate })}
         aria-valuemin={0}
         aria-valuemax={100}
