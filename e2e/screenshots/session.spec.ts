@@ -53,6 +53,7 @@ test('a whole session', async ({ app, page }) => {
   await app.capture('session-04-invalid');
   await input.fill('16');
   await app.pressButton('session:set.log');
+  await expect(page.getByRole('timer')).toBeVisible();
   await app.capture('session-05-rest');
   await logSets(app, 2);
   await pressButtonContaining(app, app.t('session:header.overview', { sets: '' }));

@@ -31,7 +31,7 @@ export function ExerciseStage(props: ExerciseStageProps): ReactNode {
 
   return (
     <>
-      <View className="max-h-[320px] min-h-28 grow overflow-hidden rounded-[18px] border border-rule bg-card">
+      <View className="max-h-[350px] min-h-28 grow overflow-hidden rounded-[18px] border border-rule bg-card">
         <ExerciseDemo exerciseId={exerciseId} className="absolute inset-0" />
         <View className="absolute right-2 top-2">{action}</View>
       </View>

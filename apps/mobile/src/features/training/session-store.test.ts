@@ -3,12 +3,14 @@ import { getSessionStep } from '@aplomb/core';
 import type { Database } from '@/db/database';
 import { storePlans } from '@/db/plans';
 import { readRows } from '@/db/reads';
-import { sessionLogs } from '@/db/schema/sessions';
+import { sessionLogs, setLogs } from '@/db/schema/sessions';
 import { sessionProgresses } from '@/db/schema/training';
 import type { SqlDriver } from '@/db/sql-driver';
+import { writeRows } from '@/db/writes';
 import { createPlan } from '@/testing/plan-fixtures';
 import { logSets, startPlannedSession } from '@/testing/session-fixtures';
 import { createSqlJsDriver } from '@/testing/sql-js-driver';
+import { createSessionRows } from '@/testing/sync-rows';
 import { createTestDatabase } from '@/testing/test-database';
 
 import { readDaySummaries } from './day-summaries';
@@ -160,6 +162,16 @@ describe('planned and extra sessions', () => {
     await playSession(MONDAY, 0);
 
     expect(await readRows(database, sessionLogs)).toEqual([]);
+  });
+
+  it('keeps the unsynced sets of another phone when its session is left on this one', async () => {
+    const { session, sets } = createSessionRows(4, { date: MONDAY, endedAt: null });
+    await writeRows(database, sessionLogs, [session]);
+    await finishSession(database, session.id);
+
+    await writeRows(database, setLogs, sets);
+
+    expect((await readDay(MONDAY, MONDAY))?.status).toBe('done');
   });
 
   it('makes a partial day done when it is redone', async () => {

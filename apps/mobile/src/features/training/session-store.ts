@@ -104,6 +104,7 @@ export function startSession(database: Queryable, sessionLogId: string, planDay:
         xpEarned: 0,
       },
     ]);
+    await transaction.insert(sessionProgresses).values({ sessionLogId, progress: createSessionProgress([]) });
   });
 }
 
@@ -150,13 +151,17 @@ export function deleteSession(database: Queryable, sessionLogId: string): Promis
   });
 }
 
-/** Returns whether it saved a finished session: one without sets leaves no log, and a repeated call changes nothing. */
+/** Returns whether it finished a session that has sets. A repeated call changes nothing. */
 export function finishSession(database: Queryable, sessionLogId: string): Promise<boolean> {
   return database.transaction(async (transaction) => {
     const session = await readSession(transaction, sessionLogId);
     if (!session || session.log.endedAt !== null) return false;
     const hasSets = session.sets.length > 0;
-    await (hasSets ? closeSession(transaction, session) : deleteSession(transaction, sessionLogId));
+    const isPlayedOnThisPhone =
+      (await transaction.$count(sessionProgresses, eq(sessionProgresses.sessionLogId, sessionLogId))) > 0;
+    // The phone that plays the session may hold sets that it has not uploaded yet, which a deletion would hide.
+    if (hasSets || !isPlayedOnThisPhone) await closeSession(transaction, session);
+    else await deleteSession(transaction, sessionLogId);
     return hasSets;
   });
 }
