@@ -10,6 +10,7 @@ import { checkIns } from '@/db/schema/progress';
 import { writeRows } from '@/db/writes';
 import { deleteAllPhotos, processPendingPhotos, queuePhoto } from '@/features/photos/photo-queue';
 import { markPhotoDeleted, readPendingPhotos, readPhotos } from '@/features/photos/photo-rows';
+import type { PhotoContext } from '@/features/photos/use-photo-context';
 import type { PhotoStore } from '@/services/photo-store';
 import type { PhotoUploader } from '@/services/photo-uploader';
 import { startSyncEngine } from '@/sync/engine';
@@ -61,11 +62,15 @@ async function listServerPhotoIds({ api }: TestUser): Promise<string[]> {
   return (await getResponseData(api.GET('/photos'))).map(({ id }) => id);
 }
 
+function queueUnlinkedPhoto(context: PhotoContext, sourceUri: string): Promise<string> {
+  return queuePhoto(context, sourceUri, async (_transaction, photoId) => photoId);
+}
+
 describe('the photo queue', () => {
   it('keeps a photo while offline and uploads it later', async () => {
     const user = await server.createPaidUser();
     const phone = await createPhone(user);
-    const photoId = await queuePhoto(phone.context, PHOTO_PATH);
+    const photoId = await queueUnlinkedPhoto(phone.context, PHOTO_PATH);
     phone.upload.mockRejectedValueOnce(new Error('Offline'));
     await processPendingPhotos(phone.context);
     await phone.syncEngine.syncNow();
@@ -76,10 +81,20 @@ describe('the photo queue', () => {
     expect(await readPendingPhotos(phone.database)).toEqual([]);
   });
 
+  it('leaves the source file for a retry when the check-in cannot be saved', async () => {
+    const phone = await createPhone(await server.createPaidUser());
+
+    const queueing = queuePhoto(phone.context, PHOTO_PATH, () => Promise.reject(new Error('Disk full')));
+
+    await expect(queueing).rejects.toThrow('Disk full');
+    expect(phone.files.size).toBe(0);
+    expect(await readPendingPhotos(phone.database)).toEqual([]);
+  });
+
   it('stores one photo when the first response is lost', async () => {
     const user = await server.createPaidUser();
     const phone = await createPhone(user);
-    const photoId = await queuePhoto(phone.context, PHOTO_PATH);
+    const photoId = await queueUnlinkedPhoto(phone.context, PHOTO_PATH);
     phone.upload.mockImplementationOnce(async (request) => {
       await uploadWithFetch(request);
       throw new Error('Response dropped');
@@ -94,8 +109,8 @@ describe('the photo queue', () => {
   it('uploads the photos behind one that the server refuses', async () => {
     const user = await server.createPaidUser();
     const phone = await createPhone(user);
-    await queuePhoto(phone.context, __filename);
-    const photoId = await queuePhoto(phone.context, PHOTO_PATH);
+    await queueUnlinkedPhoto(phone.context, __filename);
+    const photoId = await queueUnlinkedPhoto(phone.context, PHOTO_PATH);
 
     await processPendingPhotos(phone.context);
 
@@ -105,7 +120,7 @@ describe('the photo queue', () => {
   it('deletes a photo that was removed during its upload', async () => {
     const user = await server.createPaidUser();
     const phone = await createPhone(user);
-    const photoId = await queuePhoto(phone.context, PHOTO_PATH);
+    const photoId = await queueUnlinkedPhoto(phone.context, PHOTO_PATH);
     phone.upload.mockImplementationOnce(async (request) => {
       await markPhotoDeleted(phone.database, photoId);
       return uploadWithFetch(request);
@@ -123,9 +138,9 @@ describe('deleting all photos', () => {
   it('removes uploaded and queued photos from the phone and the server', async () => {
     const user = await server.createPaidUser();
     const phone = await createPhone(user);
-    await queuePhoto(phone.context, PHOTO_PATH);
+    await queueUnlinkedPhoto(phone.context, PHOTO_PATH);
     await processPendingPhotos(phone.context);
-    await queuePhoto(phone.context, PHOTO_PATH);
+    await queueUnlinkedPhoto(phone.context, PHOTO_PATH);
 
     await deleteAllPhotos(phone.context);
     await processPendingPhotos(phone.context);
@@ -137,7 +152,7 @@ describe('deleting all photos', () => {
 
   it('clears the link of a check-in whose photo was still queued', async () => {
     const phone = await createPhone(await server.createPaidUser());
-    const photoId = await queuePhoto(phone.context, PHOTO_PATH);
+    const photoId = await queueUnlinkedPhoto(phone.context, PHOTO_PATH);
     await writeRows(phone.database, checkIns, [
       { id: randomUUID(), date: '2027-01-06', weightKg: 80, energy: 3, photoId },
     ]);
@@ -151,7 +166,7 @@ describe('deleting all photos', () => {
   it('removes the copies on another phone after its next sync', async () => {
     const user = await server.createPaidUser();
     const otherPhone = await createPhone(user);
-    await queuePhoto(otherPhone.context, PHOTO_PATH);
+    await queueUnlinkedPhoto(otherPhone.context, PHOTO_PATH);
     await processPendingPhotos(otherPhone.context);
 
     await deleteAllPhotos((await createPhone(user)).context);

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readRows } from '@/db/reads';
 import { checkIns } from '@/db/schema/progress';
 import { readTarget } from '@/features/nutrition/data/targets';
+import { readPendingPhotos } from '@/features/photos/photo-rows';
 import { updateDeviceSettings } from '@/hooks/use-device-settings';
 import { storeCheckIns } from '@/testing/check-in-fixtures';
 import { createPlan } from '@/testing/plan-fixtures';
@@ -10,6 +11,13 @@ import { renderApp } from '@/testing/render-app';
 import { press } from '@/testing/user';
 
 import { getCheckInId } from './check-in-mutations';
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///cache/IMG_0001.HEIC' }] }),
+}));
+jest.mock('@/features/photos/convert-photo', () => ({
+  convertPhoto: async () => 'data:image/jpeg;base64,/9j/',
+}));
 
 const TODAY = '2027-01-11';
 const LAST_WEEK = '2027-01-04';
@@ -114,6 +122,18 @@ describe('Check-in', () => {
 
     await screen.findByText('Check-in saved');
     expect(await readRows(database, checkIns)).toMatchObject([{ weightKg: 79.5 }]);
+  });
+
+  it('queues its photo while offline', async () => {
+    const { database } = await openCheckIn();
+    await press('button', 'Library');
+    await screen.findByLabelText('Your photo');
+
+    await submitWeight('80');
+
+    await screen.findByText('Check-in saved');
+    const [checkIn] = await readRows(database, checkIns);
+    expect(await readPendingPhotos(database)).toMatchObject([{ id: checkIn?.photoId, state: 'queued' }]);
   });
 
   it('shows no form to a free user', async () => {

@@ -2,11 +2,12 @@ import { isImplausibleWeightChange, type DatedWeight } from '@aplomb/core';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction } from '@/components/ui/dialog';
+import type { Queryable } from '@/db/database';
 import { readRow } from '@/db/reads';
 import { checkIns, type CheckIn } from '@/db/schema/progress';
 import { useAccount } from '@/features/auth/use-account';
-import { markPhotoDeleted } from '@/features/photos/photo-rows';
-import { useQueuePhoto } from '@/features/photos/use-queue-photo';
+import { queuePhoto } from '@/features/photos/photo-queue';
+import { usePhotoContext } from '@/features/photos/use-photo-context';
 import { useLocalMutation } from '@/hooks/use-local-mutation';
 import { useToday } from '@/hooks/use-today';
 import { useFormat } from '@/i18n/use-format';
@@ -21,7 +22,7 @@ export function useSubmitCheckIn(editedCheckIn: CheckIn | null) {
   const { formatDate, formatWeight, formatWeightChange } = useFormat();
   const { database } = useAccount();
   const today = useToday();
-  const queuePhoto = useQueuePhoto();
+  const photoContext = usePhotoContext();
   const date = editedCheckIn?.date ?? today;
 
   async function confirmWeight(weight: DatedWeight): Promise<boolean> {
@@ -56,18 +57,9 @@ export function useSubmitCheckIn(editedCheckIn: CheckIn | null) {
     if (!(await confirmWeight({ date, weightKg: values.weightKg }))) return null;
     if (storedCheckIn && !editedCheckIn && !(await confirmReplacement(storedCheckIn))) return null;
 
-    const keptPhotoId = isStoredPhotoRemoved ? null : (storedCheckIn?.photoId ?? null);
-    const newPhotoId = photoUri === null ? null : await queuePhoto.mutateAsync(photoUri);
-    try {
-      return await saveCheckIn(
-        database,
-        { ...measurements, date, photoId: newPhotoId ?? keptPhotoId },
-        today,
-      );
-    } catch (error) {
-      // A retry queues the photo again.
-      if (newPhotoId) await markPhotoDeleted(database, newPhotoId);
-      throw error;
-    }
+    const saveWithPhoto = (queryable: Queryable, photoId: string | null) =>
+      saveCheckIn(queryable, { ...measurements, date, photoId }, today);
+    if (photoUri !== null) return queuePhoto(photoContext, photoUri, saveWithPhoto);
+    return saveWithPhoto(database, isStoredPhotoRemoved ? null : (storedCheckIn?.photoId ?? null));
   });
 }

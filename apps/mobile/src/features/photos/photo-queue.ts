@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 
 import { ApiError, needsConnection } from '@/api/errors';
+import type { Queryable } from '@/db/database';
 import { photos, projections, type Photo } from '@/db/schema/photos';
 import { createTaskQueue } from '@/db/task-queue';
 
@@ -12,14 +13,24 @@ import type { PhotoContext } from './use-photo-context';
 // One task at a time, so that an upload in progress cannot bring a photo back after its deletion.
 const enqueueTask = createTaskQueue();
 
-/** Keeps a check-in photo on the phone until it can be uploaded, and resolves with its id. */
-export async function queuePhoto({ account, photoStore }: PhotoContext, sourceUri: string): Promise<string> {
+/**
+ * Keeps a check-in photo on the phone until it can be uploaded. linkPhoto runs in the same transaction, with the
+ * photo's id. The file moves last, so that after a failure sourceUri is still there for a retry.
+ */
+export function queuePhoto<Result>(
+  { account, photoStore }: PhotoContext,
+  sourceUri: string,
+  linkPhoto: (transaction: Queryable, photoId: string) => Promise<Result>,
+): Promise<Result> {
   const id = randomUUID();
-  await photoStore.save({ userId: account.user.id, photoId: id }, sourceUri);
-  await account.database
-    .insert(photos)
-    .values({ id, kind: 'checkin', takenAt: new Date().toISOString(), state: 'queued' });
-  return id;
+  return account.database.transaction(async (transaction) => {
+    await transaction
+      .insert(photos)
+      .values({ id, kind: 'checkin', takenAt: new Date().toISOString(), state: 'queued' });
+    const result = await linkPhoto(transaction, id);
+    await photoStore.save({ userId: account.user.id, photoId: id }, sourceUri);
+    return result;
+  });
 }
 
 /** Uploads queued photos and completes deletions. A photo that fails stays pending for the next call. */
