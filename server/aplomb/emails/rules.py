@@ -11,6 +11,7 @@ DAYTIME_END = time(20)
 TRIAL_NOTICE_PERIOD = timedelta(days=2)
 PASS_NOTICE_PERIOD = timedelta(days=7)
 MAX_CHECK_IN_EMAIL_COUNT = 3
+ONE_WEEK = timedelta(weeks=1)
 
 
 def is_daytime(recipient: Recipient, now: datetime) -> bool:
@@ -39,12 +40,15 @@ def list_due_emails(recipient: Recipient, now: datetime) -> dict[EmailKind, str]
 
 
 def find_check_in_due_date(recipient: Recipient, now: datetime) -> date | None:
-    """Return the latest of the dates 7, 14 and 21 days after the last check-in, until a fourth week ends."""
+    """Return the latest weekly due date, until three have passed unanswered since the first purchase."""
     start_date = recipient.last_check_in_date
     if start_date is None and recipient.first_plan_generated_at:
         # The start weight, entered with the first plan, stands in for a check-in.
         start_date = recipient.to_local_time(recipient.first_plan_generated_at).date()
-    if start_date is None:
+    first_entitled_at = recipient.entitlement.first_entitled_at
+    if start_date is None or first_entitled_at is None:
         return None
-    week_count = (recipient.to_local_time(now).date() - start_date) // timedelta(weeks=1)
-    return start_date + timedelta(weeks=week_count) if 1 <= week_count <= MAX_CHECK_IN_EMAIL_COUNT else None
+    week_number = (recipient.to_local_time(now).date() - start_date) // ONE_WEEK
+    first_week_number = max(1, (recipient.to_local_time(first_entitled_at).date() - start_date) // ONE_WEEK)
+    is_due = first_week_number <= week_number < first_week_number + MAX_CHECK_IN_EMAIL_COUNT
+    return start_date + week_number * ONE_WEEK if is_due else None

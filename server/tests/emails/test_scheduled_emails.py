@@ -77,6 +77,15 @@ async def test_check_in_emails_stop_after_three_unanswered_weeks(trainee, run_jo
     assert subjects == [CHECK_IN_SUBJECT] * 3
 
 
+async def test_weeks_before_first_purchase_do_not_count_as_unanswered(trainee, run_jobs_at):
+    await post_plan(trainee, localDate="2027-03-01")
+    await post_receipt(trainee, create_pass_receipt(purchasedAt="2027-04-05T10:00:00.000Z"))
+
+    subjects = await run_jobs_at(*(f"2027-{day}T12:00:00Z" for day in ("04-05", "04-12", "04-19", "04-26")))
+
+    assert subjects == [CHECK_IN_SUBJECT] * 3
+
+
 async def test_check_in_emails_resume_after_new_check_in(trainee, run_jobs_at):
     await check_in_on_march_1(trainee)
     await sync_changes(trainee, [create_change("checkIns", date="2027-04-20")])
