@@ -62,8 +62,12 @@ class ServiceUnavailableError(ApiError):
     message = "The database or the file storage is unavailable."
 
 
+def list_error_codes(base_class: type[ApiError]) -> list[str]:
+    return [code for error in base_class.__subclasses__() for code in (error.code, *list_error_codes(error))]
+
+
 def add_error_codes(schema: JsonDict) -> None:
-    schema["enum"] = [*sorted(error.code for error in ApiError.__subclasses__())]
+    schema["enum"] = [*sorted(list_error_codes(ApiError))]
 
 
 class ErrorResponse(BaseModel):

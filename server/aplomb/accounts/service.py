@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aplomb.accounts.models import Preferences, User
 from aplomb.accounts.schemas import Account, AccountPreferences
-from aplomb.auth.errors import UnauthorizedError
+from aplomb.auth.errors import AccountDeletedError
 from aplomb.schemas import Locale
 
 
@@ -32,7 +32,7 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> int:
         select(User.sync_version).where(User.id == user_id).with_for_update(key_share=True)
     )
     if sync_version is None:
-        raise UnauthorizedError("The account was deleted.")
+        raise AccountDeletedError
     return sync_version
 
 

@@ -10,6 +10,11 @@ class UnauthorizedError(ApiError):
         super().__init__(message, headers={"WWW-Authenticate": "Bearer"})
 
 
+class AccountDeletedError(UnauthorizedError):
+    code = "account_deleted"
+    message = "The bearer token's account was deleted."
+
+
 class InvalidCodeError(ApiError):
     status = 400
     code = "invalid_code"

@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from aplomb.accounts.models import User
-from aplomb.auth.errors import UnauthorizedError
+from aplomb.auth.errors import AccountDeletedError, UnauthorizedError
 from aplomb.auth.models import AuthToken
 from aplomb.events.publishing import publish_event
 from aplomb.settings import Settings
@@ -38,18 +38,21 @@ def issue_token(session: AsyncSession, settings: Settings, user_id: UUID) -> str
 
 
 @lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
-def verify_signature(token: str, secret: str) -> UUID:
-    """Return the token's id. Caching is safe because expiry and revocation are checked in the database."""
+def verify_signature(token: str, secret: str) -> tuple[UUID, UUID]:
+    """Return the token id and the user id. Caching is safe: the database decides expiry and revocation."""
     try:
-        return UUID(jwt.decode(token, secret, [ALGORITHM], audience=AUDIENCE)["jti"])
+        claims = jwt.decode(token, secret, [ALGORITHM], audience=AUDIENCE)
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
+    return UUID(claims["jti"]), UUID(claims["sub"])
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Authentication:
-    token_id = verify_signature(token, settings.jwt_secret.get_secret_value())
+    token_id, user_id = verify_signature(token, settings.jwt_secret.get_secret_value())
     row = (await session.execute(SELECT_TOKEN, {"token_id": token_id})).one_or_none()
     now = datetime.now(UTC)
+    if row is None and await session.get(User, user_id) is None:
+        raise AccountDeletedError
     if row is None or row.expires_at <= now:
         raise UnauthorizedError
 

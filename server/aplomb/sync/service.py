@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aplomb.accounts.models import User
 from aplomb.accounts.service import lock_user
-from aplomb.auth.errors import UnauthorizedError
+from aplomb.auth.errors import AccountDeletedError
 from aplomb.entitlements.rules import calculate_access_end
 from aplomb.events.publishing import create_payload
 from aplomb.sync.schemas import CHANGE_SCHEMAS, Change, RejectedRow, SyncRequest, SyncResponse
@@ -61,7 +61,7 @@ async def lock_user_for_push(session: AsyncSession, user_id: UUID) -> tuple[int,
     """Do what `lock_user` does, and read the end of the user's paid access in the same round trip."""
     records = (await session.execute(LOCK_USER_WITH_PURCHASES, {"user_id": user_id})).all()
     if not records:
-        raise UnauthorizedError("The account was deleted.")
+        raise AccountDeletedError
     access_ends = [
         calculate_access_end(record.expires_at, record.renews) for record in records if record.expires_at
     ]

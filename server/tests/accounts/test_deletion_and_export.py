@@ -63,7 +63,7 @@ async def test_deletion_ends_tokens_of_other_devices(trainee, create_trainee):
 
     await trainee.client.delete("/account")
 
-    assert get_error(await tablet.client.get("/account")) == (401, "unauthorized")
+    assert get_error(await tablet.client.get("/account")) == (401, "account_deleted")
 
 
 async def test_deletion_succeeds_while_apple_is_unreachable(trainee, context, monkeypatch):

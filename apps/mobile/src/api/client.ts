@@ -10,7 +10,7 @@ interface ApiClientOptions {
   baseUrl: string;
   getToken?: () => string;
   /** Called when the server refuses the token. */
-  onUnauthorized?: () => void;
+  onUnauthorized?: (error: ApiError) => void;
   fetch?: (request: Request) => Promise<Response>;
 }
 
@@ -61,7 +61,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       if (response.ok) return;
       const error = await parseErrorResponse(response);
       // A 401 without the API's error body comes from a proxy, and says nothing about the token.
-      if (error.status === 401 && error.code !== 'unexpected_response') onUnauthorized?.();
+      if (error.status === 401 && error.code !== 'unexpected_response') onUnauthorized?.(error);
       throw error;
     },
   });

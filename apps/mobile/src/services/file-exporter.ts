@@ -1,3 +1,5 @@
+export const EXPORT_FILE_NAME = 'aplomb-export.zip';
+
 export interface ExportRequest {
   url: string;
   token: string;

@@ -1,4 +1,5 @@
 import { createApiClient, type ApiClient } from '@/api/client';
+import type { ApiError } from '@/api/errors';
 import { openDatabase, type Database } from '@/db/database';
 import { deleteDatabaseFile, openSqlDriver } from '@/db/expo-driver';
 import migrations from '@/db/migrations/migrations';
@@ -21,10 +22,14 @@ function getDatabaseFileName(userId: string): string {
 export async function openAccount(
   credentials: Credentials,
   apiUrl: string,
-  onUnauthorized: (account: Account) => void,
+  onUnauthorized: (account: Account, error: ApiError) => void,
 ): Promise<Account> {
   const getToken = () => credentials.token;
-  const api = createApiClient({ baseUrl: apiUrl, getToken, onUnauthorized: () => onUnauthorized(account) });
+  const api = createApiClient({
+    baseUrl: apiUrl,
+    getToken,
+    onUnauthorized: (error) => onUnauthorized(account, error),
+  });
   const database = await openDatabase(
     await openSqlDriver(getDatabaseFileName(credentials.user.id)),
     migrations,

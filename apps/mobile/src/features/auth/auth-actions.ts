@@ -1,9 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { ApiError } from '@/api/errors';
 import { createTaskQueue } from '@/db/task-queue';
 import { cancelAllNotifications } from '@/features/reminders/reminder-queue';
 import { createLocalQueryOptions, refreshLocalQueries } from '@/hooks/use-local-query';
 import { PREFERENCES_QUERY } from '@/hooks/use-preferences';
+import { EXPORT_FILE_NAME } from '@/services/file-exporter';
 import type { Services } from '@/services/services';
 import type { Credentials } from '@/services/token-store';
 
@@ -14,7 +16,7 @@ import { useAuthStore } from './auth-store';
 const enqueueTask = createTaskQueue();
 
 export function createAuthActions(
-  { apiUrl, tokenStore, notifier, photoStore }: Services,
+  { apiUrl, tokenStore, notifier, photoStore, fileExporter }: Services,
   queryClient: QueryClient,
 ) {
   async function startSession(credentials: Credentials): Promise<void> {
@@ -35,8 +37,18 @@ export function createAuthActions(
     await cancelAllNotifications(notifier);
   }
 
-  function handleUnauthorized(account: Account): void {
-    void enqueueTask(() => endSession(account, account.user.email));
+  async function endSessionAndEraseData(account: Account): Promise<void> {
+    if (useAuthStore.getState().account !== account) return;
+    await endSession(account);
+    await Promise.all([deleteAccountDatabase(account), photoStore.deleteAll(account.user.id)]);
+    fileExporter.deleteExportedFile(EXPORT_FILE_NAME);
+  }
+
+  /** account_deleted follows a deletion from another phone, or one whose response was lost. */
+  function handleUnauthorized(account: Account, { code }: ApiError): void {
+    void enqueueTask(() =>
+      code === 'account_deleted' ? endSessionAndEraseData(account) : endSession(account, account.user.email),
+    );
   }
 
   async function revokeAndEndSession(): Promise<void> {
@@ -78,8 +90,7 @@ export function createAuthActions(
     deleteAccount: (account: Account) =>
       enqueueTask(async () => {
         await account.api.DELETE('/account');
-        await endSession(account);
-        await Promise.all([deleteAccountDatabase(account), photoStore.deleteAll(account.user.id)]);
+        await endSessionAndEraseData(account);
       }),
   };
 }

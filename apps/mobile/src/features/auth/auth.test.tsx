@@ -5,6 +5,7 @@ import { foodEntries } from '@/db/schema/nutrition';
 import { updateSyncState } from '@/db/sync-state';
 import { writeRows } from '@/db/writes';
 import type { OutgoingChange } from '@/sync/push';
+import { hasDatabaseFile } from '@/testing/database-files';
 import { createErrorResponse, type Routes } from '@/testing/mock-server';
 import { createEntitlement, renderApp, TEST_USER } from '@/testing/render-app';
 import { createFoodEntry } from '@/testing/sync-rows';
@@ -51,6 +52,18 @@ describe('launch', () => {
 });
 
 describe('after a 401', () => {
+  it('erases the data of an account that was deleted on another phone', async () => {
+    const deletePhotos = jest.fn(async () => undefined);
+
+    await renderApp({
+      routes: { 'POST /sync': () => createErrorResponse(401, 'account_deleted') },
+      prepare: async ({ services }) => Object.assign(services.photoStore, { deleteAll: deletePhotos }),
+    });
+
+    await waitFor(() => expect(deletePhotos).toHaveBeenCalledWith(TEST_USER.id));
+    expect(hasDatabaseFile(`aplomb-${TEST_USER.id}.db`)).toBe(false);
+  });
+
   it('uploads unsynced rows once to the same account, and never to another', async () => {
     const entry = createFoodEntry();
     const routes: Routes = { 'POST /sync': () => createErrorResponse(401, 'unauthorized') };

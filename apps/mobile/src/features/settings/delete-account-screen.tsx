@@ -17,16 +17,13 @@ import { RequestError } from '@/features/auth/request-error';
 import { useAccount } from '@/features/auth/use-account';
 import { useAuth } from '@/features/auth/use-auth';
 import { useEntitlement } from '@/hooks/use-entitlement';
-import { useServices } from '@/services/services';
 
 import { ExportRow } from './export-row';
-import { EXPORT_FILE_NAME } from './use-export-data';
 
 const DELETED_DATA = ['training', 'body', 'nutrition', 'access'] as const;
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation('settings');
-  const { fileExporter } = useServices();
   const account = useAccount();
   const { deleteAccount } = useAuth();
   const { data: entitlement } = useEntitlement();
@@ -36,7 +33,6 @@ export function DeleteAccountScreen(): ReactNode {
     networkMode: 'always',
     async mutationFn() {
       await deleteAccount(account);
-      fileExporter.deleteExportedFile(EXPORT_FILE_NAME);
       showToast({ message: t('deleteAccount.done') });
     },
   });

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useAccount } from '@/features/auth/use-account';
+import { EXPORT_FILE_NAME } from '@/services/file-exporter';
 import { useServices } from '@/services/services';
-
-export const EXPORT_FILE_NAME = 'aplomb-export.zip';
 
 export function useExportData() {
   const { apiUrl, fileExporter } = useServices();
