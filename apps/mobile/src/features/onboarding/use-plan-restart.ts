@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { v5 as createNameUuid } from 'uuid';
 import { useAccount } from '@/features/auth/use-account';
 import { useAccess } from '@/features/paywall/use-access';
+import { useTrainingStats } from '@/features/training/use-training-stats';
 import { useEntitlement } from '@/hooks/use-entitlement';
 import { useActivePlan } from '@/hooks/use-plans';
 import { useProfile } from '@/hooks/use-profile';
@@ -15,11 +16,17 @@ export function usePlanRestart(): void {
   const firstEntitledAt = useEntitlement().data?.firstEntitledAt;
   const { data: plan } = useActivePlan();
   const { data: profile } = useProfile();
+  // Travelling east can move the purchase to the next local date, which must not restart a plan in use.
+  const hasNoSession = useTrainingStats().data?.sessionCount === 0;
 
   useQuery({
     queryKey: ['planRestart', plan?.id],
     enabled: Boolean(
-      isEntitled && plan && firstEntitledAt && isPlanOutdatedByPurchase(plan, firstEntitledAt),
+      isEntitled &&
+      hasNoSession &&
+      plan &&
+      firstEntitledAt &&
+      isPlanOutdatedByPurchase(plan, firstEntitledAt),
     ),
     retry: true,
     staleTime: Infinity,
