@@ -1,5 +1,6 @@
 import { Redirect, useFocusEffect, useIsFocused, useNavigation } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { CommonActions } from 'expo-router/react-navigation';
 import { useCallback, type ReactNode } from 'react';
 import { useDeviceSettings } from '@/hooks/use-device-settings';
 import { useActivePlan } from '@/hooks/use-plans';
@@ -14,7 +15,9 @@ function useStackResetOnFocus(): void {
     useCallback(() => {
       const state = navigation.getState();
       if (!state || state.index === 0) return;
-      navigation.reset({ ...state, index: 0, routes: state.routes.slice(state.index) });
+      navigation.dispatch(
+        CommonActions.reset({ ...state, index: 0, routes: state.routes.slice(state.index) }),
+      );
     }, [navigation]),
   );
 }
