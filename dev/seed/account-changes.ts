@@ -6,7 +6,6 @@ import { PERSONAS } from './personas';
 
 export function createAccountChanges(locale: Locale, startDate: LocalDate, today: LocalDate): Change[] {
   const { sex, age, heightCm, startWeightKg, targetWeightKg, activityLevel } = PERSONAS[locale];
-  // A later change of the profile would restart the projection on its date.
   const updatedAt = toTimestamp(startDate, 0);
   return [
     {
@@ -22,6 +21,7 @@ export function createAccountChanges(locale: Locale, startDate: LocalDate, today
         maxPushUps: null,
         maxPullUps: null,
         maxSquats: null,
+        targetChangedOn: null,
       },
     },
     {
