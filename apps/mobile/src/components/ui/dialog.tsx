@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
@@ -38,6 +38,8 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
 export function DialogHost(): ReactNode {
   const { t } = useTranslation();
   const dialog = useDialogStore((state) => state.dialog);
+  // A dialog must not come back when the app remounts after a crash.
+  useEffect(() => () => useDialogStore.setState({ dialog: null }), []);
   if (!dialog) return null;
   return (
     <Modal

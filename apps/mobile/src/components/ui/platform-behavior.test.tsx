@@ -44,6 +44,16 @@ it('closes a dialog once it is answered', async () => {
   expect(screen.queryByText('Question')).not.toBeOnTheScreen();
 });
 
+it('drops an open dialog when its host unmounts', () => {
+  render(<DialogHost />);
+  act(() => void confirmAction({ title: 'Question', message: '', confirmLabel: 'Yes' }));
+
+  screen.unmount();
+  render(<DialogHost />);
+
+  expect(screen.queryByText('Question')).not.toBeOnTheScreen();
+});
+
 it('dismisses the keyboard when a sheet opens', () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
