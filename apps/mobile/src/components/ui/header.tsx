@@ -32,7 +32,7 @@ export function Header({ title, overline, onBack = goBack, right }: HeaderProps)
       {onBack && <BackButton onPress={onBack} />}
       <View className="flex-1 pr-2">
         {overline !== undefined && (
-          <Text variant="overline" numberOfLines={1}>
+          <Text variant="overline" numberOfLines={2}>
             {overline}
           </Text>
         )}

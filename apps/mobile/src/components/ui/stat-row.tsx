@@ -8,6 +8,8 @@ export function StatRow({
 }: {
   stats: readonly { label: string; value: string; tone?: Tone }[];
 }): ReactNode {
+  // Above these scales a label would break inside a word on a 360 dp screen.
+  const maxLabelScale = stats.length > 3 ? 1.1 : 1.5;
   return (
     <View className="flex-row border-y border-rule py-3">
       {stats.map(({ label, value, tone }, index) => (
@@ -19,7 +21,11 @@ export function StatRow({
           <Text variant="stat" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Text>
-          <Text variant="overline" className="text-center tracking-[0.5px]">
+          <Text
+            variant="overline"
+            maxFontSizeMultiplier={maxLabelScale}
+            className="text-center tracking-[0.5px]"
+          >
             {label}
           </Text>
         </View>

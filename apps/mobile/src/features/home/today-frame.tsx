@@ -27,7 +27,7 @@ export function TodayFrame({
           <Text variant="overline" tone={tone} className="tracking-[1px]">
             {overline}
           </Text>
-          <Text variant="title" role="heading" className="leading-[37px]">
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.1} className="leading-[37px]">
             {title}
           </Text>
           <Text variant="secondary">{details}</Text>

@@ -39,7 +39,7 @@ export function CalorieRing({ total, target, size }: IntakeProps & { size: 'larg
         <Text variant={isLarge ? 'display' : 'stat'} tone={isOver ? 'danger' : 'foreground'}>
           {formatNumber(Math.abs(remainingKcal))}
         </Text>
-        <Text variant="hint" maxFontSizeMultiplier={1.2} className="-mt-1">
+        <Text variant="hint" maxFontSizeMultiplier={isLarge ? 1.2 : 1} className="-mt-1">
           {t(remainingKcal < 0 ? 'intake.kcalOver' : 'intake.kcalLeft')}
         </Text>
       </View>

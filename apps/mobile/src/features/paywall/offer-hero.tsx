@@ -22,7 +22,7 @@ export function OfferHero(): ReactNode {
           <Text variant="overline" tone="accent">
             {t('productName')}
           </Text>
-          <Text variant="title" role="heading" className="leading-[37px]">
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.1} className="leading-[37px]">
             {t('headline')}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import { FOCUSES, type Focus } from '@aplomb/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AthleteStill } from '@/components/ui/athlete-still';
 import { mergeClasses } from '@/components/ui/merge-classes';
 import { SelectionMark } from '@/components/ui/option-row';
@@ -12,6 +12,7 @@ import { StepFrame } from '../step-frame';
 
 function FocusCard({ focus, isSelected }: { focus: Focus; isSelected: boolean }): ReactNode {
   const { t } = useTranslation(['onboarding', 'common']);
+  const { fontScale } = useWindowDimensions();
   const name = t(`common:focus.${focus}`);
   const hint = t(`focusHints.${focus}`);
   return (
@@ -22,7 +23,8 @@ function FocusCard({ focus, isSelected }: { focus: Focus; isSelected: boolean })
       aria-checked={isSelected}
       onPress={() => updateAnswers({ focus })}
       className={mergeClasses(
-        'max-h-36 min-h-20 grow flex-row items-center gap-3 rounded-[14px] border py-2 pl-4 pr-3',
+        'min-h-20 grow flex-row items-center gap-3 rounded-[14px] border py-2 pl-4 pr-3',
+        fontScale <= 1 && 'max-h-36',
         isSelected ? 'border-accent bg-accent/5' : 'border-rule bg-card',
       )}
     >
