@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useNotificationAccess } from '@/features/reminders/use-notification-access';
 import { updateDeviceSettings, useDeviceSettings } from '@/hooks/use-device-settings';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useServices } from '@/services/services';
@@ -16,19 +16,8 @@ export function ExactAlarmNotice(): ReactNode {
   const { notifier } = useServices();
   const { notificationsEnabled } = usePreferences();
   const isDismissed = useDeviceSettings((settings) => settings.isExactAlarmNoticeDismissed);
-  const { data: isPermissionMissing, refetch } = useQuery({
-    queryKey: ['exactAlarmPermission'],
-    queryFn: async () =>
-      (await notifier.getPermission()) === 'granted' && !(await notifier.canScheduleExactAlarms()),
-    networkMode: 'always',
-    staleTime: 0,
-  });
-
-  // The permission is granted in the system settings, outside the app.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => void refetch());
-    return () => subscription.remove();
-  }, [refetch]);
+  const access = useNotificationAccess();
+  const isPermissionMissing = access?.permission === 'granted' && !access.canScheduleExactAlarms;
 
   if (!isPermissionMissing || !notificationsEnabled || isDismissed) return null;
   return (
