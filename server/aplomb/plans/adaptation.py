@@ -12,7 +12,7 @@ from aplomb.accounts.service import lock_user
 from aplomb.events.publishing import publish_event
 from aplomb.plans.generator.program import generate_weeks
 from aplomb.plans.generator.schedule import get_week_index
-from aplomb.plans.logged_items import load_logged_items
+from aplomb.plans.logged_items import IS_COUNTED_LOG, load_logged_items
 from aplomb.plans.models import PlanDayRecord, PlanRecord
 from aplomb.plans.queries import IS_ACTIVE
 from aplomb.plans.records import create_day_rows, create_trainee, list_adaptations
@@ -61,7 +61,7 @@ async def load_changeable_templates(
         SessionLog.user_id == plan.user_id,
         SessionLog.date == PlanDayRecord.date,
         ~SessionLog.is_extra,
-        SessionLog.deleted_at.is_(None),
+        IS_COUNTED_LOG,
     )
     rows = await session.execute(
         select(PlanDayRecord.id, PlanDayRecord.template).where(

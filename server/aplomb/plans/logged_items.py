@@ -13,6 +13,10 @@ from aplomb.plans.models import PlanRecord
 from aplomb.plans.schemas import SessionItem, SessionTemplate
 from aplomb.sessions.models import SessionLog, SetLog
 
+# A session that closed without a set earned no XP, and counts for nothing.
+IS_COUNTED_LOG = SessionLog.deleted_at.is_(None) & (
+    SessionLog.ended_at.is_(None) | (SessionLog.xp_earned > 0)
+)
 SET_BELONGS_TO_SESSION = (SetLog.user_id == SessionLog.user_id) & (SetLog.session_log_id == SessionLog.id)
 
 

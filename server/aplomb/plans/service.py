@@ -20,7 +20,7 @@ from aplomb.plans.generator.schedule import (
     get_week_index,
 )
 from aplomb.plans.generator.trainee import get_loaded_pattern
-from aplomb.plans.logged_items import load_logged_items
+from aplomb.plans.logged_items import IS_COUNTED_LOG, load_logged_items
 from aplomb.plans.models import PlanDayRecord, PlanRecord
 from aplomb.plans.queries import IS_ACTIVE, load_plan
 from aplomb.plans.records import create_day_rows, create_trainee
@@ -123,7 +123,7 @@ async def find_first_unlogged_date(session: AsyncSession, user_id: UUID, local_d
         select(func.max(SessionLog.date)).where(
             SessionLog.user_id == user_id,
             SessionLog.date.between(local_date, latest_valid_date),
-            SessionLog.deleted_at.is_(None),
+            IS_COUNTED_LOG,
         )
     )
     return last_logged_date + ONE_DAY if last_logged_date else local_date

@@ -14,6 +14,7 @@ from tests.plans.requests import (
     log_week,
     post_plan,
 )
+from tests.rows import create_change, sync_changes
 
 PUSH_INDEX = 1
 
@@ -70,6 +71,14 @@ async def test_old_plan_keeps_local_date_when_it_has_a_log(paid_trainee, plan):
         ("archived", "2027-01-04", "2027-01-11"),
         ("active", "2027-01-13", "2027-04-13"),
     ]
+
+
+async def test_session_closed_without_a_set_does_not_delay_the_new_plan(paid_trainee, plan):
+    await sync_changes(paid_trainee, [create_change("sessionLogs", date="2027-01-11", xpEarned=0)])
+
+    new_plan = await post_plan(paid_trainee, localDate="2027-01-11")
+
+    assert new_plan["startDate"] == "2027-01-11"
 
 
 async def test_earlier_local_date_never_replaces_a_logged_day(paid_trainee, plan):

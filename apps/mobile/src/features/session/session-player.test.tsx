@@ -9,6 +9,7 @@ import { readRows } from '@/db/reads';
 import { setLogs } from '@/db/schema/sessions';
 import { readDaySummaries } from '@/features/training/day-summaries';
 import { readTrainingStats } from '@/features/training/training-stats';
+import { mockServer } from '@/testing/mock-server';
 import { createPlan, createTemplate } from '@/testing/plan-fixtures';
 import { createEntitlement, renderApp } from '@/testing/render-app';
 import { logSets, startPlannedSession } from '@/testing/session-fixtures';
@@ -65,6 +66,17 @@ describe('a set', () => {
     await pressButton('Skip rest');
 
     expect(await screen.findByText('Set 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('is saved while the server accepts requests and never responds', async () => {
+    const { database, restart } = await renderPlayer();
+    mockServer({ 'POST /sync': () => new Promise(() => undefined) });
+    await restart('/session');
+
+    await pressButton('Log set');
+
+    await screen.findByRole('timer', { name: 'Rest, 1:30' });
+    expect(await readRows(database, setLogs)).toHaveLength(1);
   });
 
   it('acceptance check 10: logging a set works without a connection', async () => {

@@ -3,6 +3,7 @@ import { getSessionStep } from '@aplomb/core';
 import type { Database } from '@/db/database';
 import { storePlans } from '@/db/plans';
 import { readRows } from '@/db/reads';
+import { plans } from '@/db/schema/plans';
 import { sessionLogs, setLogs } from '@/db/schema/sessions';
 import { sessionProgresses } from '@/db/schema/training';
 import type { SqlDriver } from '@/db/sql-driver';
@@ -145,6 +146,14 @@ describe('a session in progress', () => {
     expect((await readSessionInProgress(database))?.id).toBe(sessionLogId);
   });
 
+  it('closes with a version that loses to a finish on another phone', async () => {
+    setLocalTime(WEDNESDAY, '09:00');
+    await closeAbandonedSessions(database);
+
+    const [log] = await readRows(database, sessionLogs);
+    expect(Date.parse(log.updatedAt) - Date.parse(log.startedAt)).toBe(1);
+  });
+
   it('closes with its sets 6 hours after its last set', async () => {
     setLocalTime(TUESDAY, '00:01');
     await closeAbandonedSessions(database);
@@ -158,10 +167,31 @@ describe('a session in progress', () => {
 });
 
 describe('planned and extra sessions', () => {
-  it('leaves no log for a session that is finished without a set', async () => {
+  it('leaves the day pending when its session is finished without a set', async () => {
     await playSession(MONDAY, 0);
 
-    expect(await readRows(database, sessionLogs)).toEqual([]);
+    expect(await readDay(MONDAY, MONDAY)).toMatchObject({ status: 'pending', session: null });
+  });
+
+  it('keeps the unsynced sets of another phone when the phone that started the session leaves it', async () => {
+    const sessionLogId = await playSession(MONDAY, 0);
+    const { sets } = createSessionRows(6);
+
+    await writeRows(
+      database,
+      setLogs,
+      sets.map((set) => ({ ...set, sessionLogId })),
+    );
+
+    expect((await readDay(MONDAY, MONDAY))?.status).toBe('done');
+  });
+
+  it('does not count an archived plan whose only session has no set', async () => {
+    await playSession(MONDAY, 0);
+
+    await database.update(plans).set({ status: 'archived' });
+
+    expect(await readDay(MONDAY, TUESDAY)).toBeUndefined();
   });
 
   it('keeps the unsynced sets of another phone when its session is left on this one', async () => {

@@ -22,7 +22,7 @@ import { deriveRowId } from '@/db/row-ids';
 import type { PlanDay } from '@/db/schema/plans';
 import { sessionLogs, setLogs, type SessionLog, type SetLog } from '@/db/schema/sessions';
 import { sessionProgresses } from '@/db/schema/training';
-import { deleteRows, updateRow, writeRows } from '@/db/writes';
+import { deleteRows, updateRow, writeGeneratedRows, writeRows } from '@/db/writes';
 
 import { findSessionSummaries, readSessionInProgress } from './session-summaries';
 
@@ -59,21 +59,27 @@ export function getLastActivityTime({ log, sets }: StoredSession): string {
   return sets.at(-1)?.loggedAt ?? log.startedAt;
 }
 
-async function closeSession(transaction: Queryable, session: StoredSession): Promise<void> {
-  await updateRow(transaction, sessionLogs, session.log.id, {
-    endedAt: getSessionEndTime(getLastActivityTime(session), Date.now()),
-    xpEarned: calculateSessionXp(getSetCounts(session)),
-  });
+/**
+ * A session without sets is closed too, never deleted: another phone may hold sets that it has not uploaded yet.
+ * With writeGeneratedRows as writeLogs, that phone's own version of the log wins.
+ */
+async function closeSession(
+  transaction: Queryable,
+  session: StoredSession,
+  writeLogs: typeof writeRows,
+): Promise<void> {
+  const endedAt = getSessionEndTime(getLastActivityTime(session), Date.now());
+  const xpEarned = calculateSessionXp(getSetCounts(session));
+  await writeLogs(transaction, sessionLogs, [{ ...session.log, endedAt, xpEarned }]);
   await transaction.delete(sessionProgresses).where(eq(sessionProgresses.sessionLogId, session.log.id));
 }
 
-/** A session without sets is closed too, not deleted: another phone may hold sets that it has not uploaded yet. */
 export function closeAbandonedSessions(database: Queryable): Promise<void> {
   return database.transaction(async (transaction) => {
     for (const { id } of await readRows(transaction, sessionLogs, { where: isNull(sessionLogs.endedAt) })) {
       const session = await readSession(transaction, id);
       if (session && isSessionAbandoned(getLastActivityTime(session), Date.now())) {
-        await closeSession(transaction, session);
+        await closeSession(transaction, session, writeGeneratedRows);
       }
     }
   });
@@ -104,7 +110,6 @@ export function startSession(database: Queryable, sessionLogId: string, planDay:
         xpEarned: 0,
       },
     ]);
-    await transaction.insert(sessionProgresses).values({ sessionLogId, progress: createSessionProgress([]) });
   });
 }
 
@@ -157,11 +162,7 @@ export function finishSession(database: Queryable, sessionLogId: string): Promis
     const session = await readSession(transaction, sessionLogId);
     if (!session || session.log.endedAt !== null) return false;
     const hasSets = session.sets.length > 0;
-    const isPlayedOnThisPhone =
-      (await transaction.$count(sessionProgresses, eq(sessionProgresses.sessionLogId, sessionLogId))) > 0;
-    // The phone that plays the session may hold sets that it has not uploaded yet, which a deletion would hide.
-    if (hasSets || !isPlayedOnThisPhone) await closeSession(transaction, session);
-    else await deleteSession(transaction, sessionLogId);
+    await closeSession(transaction, session, hasSets ? writeRows : writeGeneratedRows);
     return hasSets;
   });
 }

@@ -1,5 +1,5 @@
 import type { LocalDate, TrainingDay } from '@aplomb/core';
-import { and, between, eq, exists, gte, inArray, isNull, or } from 'drizzle-orm';
+import { and, between, eq, exists, gt, gte, inArray, isNull, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Queryable } from '@/db/database';
@@ -16,6 +16,12 @@ export interface StoredTrainingDay extends TrainingDay {
   sessions: SessionSummary[];
 }
 
+// A session that closed without a set earned no XP, and counts for nothing.
+const IS_COUNTED_LOG = and(
+  isNull(sessionLogs.deletedAt),
+  or(isNull(sessionLogs.endedAt), gt(sessionLogs.xpEarned, 0)),
+);
+
 const loggedDays = alias(planDays, 'loggedDays');
 
 /** Matches the days of the active plan and of each archived plan that has a log, from startDate to endDate. */
@@ -24,7 +30,7 @@ export function createCountedDayFilter(database: Queryable, startDate: LocalDate
     .select({ id: sessionLogs.id })
     .from(loggedDays)
     .innerJoin(sessionLogs, eq(sessionLogs.planDayId, loggedDays.id))
-    .where(and(eq(loggedDays.planId, plans.id), isNull(sessionLogs.deletedAt)));
+    .where(and(eq(loggedDays.planId, plans.id), IS_COUNTED_LOG));
   const countedPlanIds = database
     .select({ id: plans.id })
     .from(plans)
