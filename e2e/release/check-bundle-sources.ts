@@ -20,6 +20,7 @@ for (const platform of PLATFORMS) {
   const sources = readSources(exportDirectory, platform);
   if (!sources.includes(ENTRY_SOURCE)) throw new Error(`The ${platform} bundle lacks ${ENTRY_SOURCE}`);
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
-  if (forbiddenSources.length > 0) throw new Error(`The ${platform} bundle holds ${forbiddenSources.join(', ')}`);
+  if (forbiddenSources.length > 0)
+    throw new Error(`The ${platform} bundle holds ${forbiddenSources.join(', ')}`);
   console.log(`The ${platform} bundle has ${sources.length} modules, and none from dev/.`);
 }
