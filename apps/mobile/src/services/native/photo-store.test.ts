@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { createNativePhotoStore } from './photo-store';
 
 // These tests run the library's JavaScript on the in-memory file system that it ships for Jest.
@@ -43,6 +43,16 @@ it('deletes all photos of a user', async () => {
   await photoStore.deleteAll(KEY.userId);
 
   expect(await photoStore.getUri(KEY)).toBeNull();
+});
+
+it('deletes converted photos that were never saved', async () => {
+  const directory = new Directory(Paths.cache, 'ImageManipulator');
+  directory.create();
+  const file = createFile(directory);
+
+  await photoStore.deleteAll(KEY.userId);
+
+  expect(file.exists).toBe(false);
 });
 
 it('deletes a temporary file only inside the cache', async () => {

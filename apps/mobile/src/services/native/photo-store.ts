@@ -42,6 +42,8 @@ export function createNativePhotoStore(): PhotoStore {
     },
     async deleteAll(userId) {
       deleteIfExists(getDirectory(userId));
+      // expo-image-manipulator writes here, and a photo that was picked but never saved stays behind.
+      deleteIfExists(new Directory(Paths.cache, 'ImageManipulator'));
     },
     async deleteTemporaryFile(uri) {
       if (uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
