@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from aplomb.accounts.models import User
 from aplomb.auth.apple_client import AppleClient
 from aplomb.auth.errors import AppleSignInUnavailableError, InvalidAppleCredentialsError
-from aplomb.auth.models import AppleIdentity, SignInCode
+from aplomb.auth.models import AppleIdentity, DeletedAccount, SignInCode, hash_user_id
 from aplomb.context import Services
 from aplomb.events.publishing import publish_event
 from aplomb.rate_limits.models import RateLimitWindow
@@ -24,6 +24,7 @@ async def erase_account(session: AsyncSession, services: Services, user: User) -
     await session.execute(
         delete(RateLimitWindow).where(RateLimitWindow.subject.in_([user.email, str(user.id)]))
     )
+    await session.merge(DeletedAccount(user_id_hash=hash_user_id(user.id)))
     await services.photo_storage.delete_all(user.id)
     await publish_event(session, user.id, "tokenRevoked")
 

@@ -13,7 +13,13 @@ from aplomb.metadata import metadata
 from aplomb.photos.storage import PhotoStorage
 
 BATCH_SIZE = 1000
-CREDENTIAL_TABLE_NAMES = {"apple_identities", "auth_tokens", "rate_limit_windows", "sign_in_codes"}
+EXCLUDED_TABLE_NAMES = {
+    "apple_identities",
+    "deleted_accounts",
+    "auth_tokens",
+    "rate_limit_windows",
+    "sign_in_codes",
+}
 
 
 async def write_export(
@@ -21,7 +27,7 @@ async def write_export(
 ) -> None:
     with ZipFile(file, "w", ZIP_DEFLATED) as archive:
         for table in metadata.sorted_tables:
-            if table.name not in CREDENTIAL_TABLE_NAMES:
+            if table.name not in EXCLUDED_TABLE_NAMES:
                 with archive.open(f"{table.name}.json", "w") as entry:
                     await write_table(session, table, user_id, entry)
         for key in await photo_storage.list_keys(user_id):

@@ -1,4 +1,5 @@
 from datetime import datetime
+from hashlib import sha256
 from uuid import UUID
 
 from sqlalchemy import Text
@@ -28,6 +29,18 @@ class AuthToken(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(index=True)
     expires_at: Mapped[datetime]
+
+
+class DeletedAccount(Base):
+    """Tells a deleted account, which phones erase, from one that a restored database merely lacks."""
+
+    __tablename__ = "deleted_accounts"
+
+    user_id_hash: Mapped[str] = mapped_column(primary_key=True)
+
+
+def hash_user_id(user_id: UUID) -> str:
+    return sha256(user_id.bytes).hexdigest()
 
 
 class AppleIdentity(Base):

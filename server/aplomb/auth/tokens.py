@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from aplomb.accounts.models import User
 from aplomb.auth.errors import AccountDeletedError, UnauthorizedError
-from aplomb.auth.models import AuthToken
+from aplomb.auth.models import AuthToken, DeletedAccount, hash_user_id
 from aplomb.events.publishing import publish_event
 from aplomb.settings import Settings
 
@@ -51,7 +51,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     token_id, user_id = verify_signature(token, settings.jwt_secret.get_secret_value())
     row = (await session.execute(SELECT_TOKEN, {"token_id": token_id})).one_or_none()
     now = datetime.now(UTC)
-    if row is None and await session.get(User, user_id) is None:
+    if row is None and await session.get(DeletedAccount, hash_user_id(user_id)):
         raise AccountDeletedError
     if row is None or row.expires_at <= now:
         raise UnauthorizedError

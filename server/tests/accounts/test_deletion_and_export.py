@@ -12,6 +12,7 @@ from tests.helpers import get_error
 from tests.rows import create_change, sync_changes
 
 CREDENTIAL_TABLES = {"apple_identities", "auth_tokens", "rate_limit_windows", "sign_in_codes"}
+TABLES_WITHOUT_USER_DATA = {"alembic_version", "deleted_accounts"}
 
 
 @pytest.fixture
@@ -29,10 +30,12 @@ async def trainee(paid_trainee, client, context):
 
 
 async def count_rows_by_table(session):
-    table_names = await session.scalars(
-        text("SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'alembic_version'")
-    )
-    return {name: await session.scalar(text(f"SELECT count(*) FROM {name}")) for name in table_names}
+    table_names = await session.scalars(text("SELECT tablename FROM pg_tables WHERE schemaname = 'public'"))
+    return {
+        name: await session.scalar(text(f"SELECT count(*) FROM {name}"))
+        for name in table_names
+        if name not in TABLES_WITHOUT_USER_DATA
+    }
 
 
 @pytest.mark.usefixtures("trainee")
@@ -64,6 +67,13 @@ async def test_deletion_ends_tokens_of_other_devices(trainee, create_trainee):
     await trainee.client.delete("/account")
 
     assert get_error(await tablet.client.get("/account")) == (401, "account_deleted")
+
+
+async def test_account_missing_from_restored_database_is_not_reported_as_deleted(paid_trainee, session):
+    await session.execute(text("DELETE FROM users"))
+    await session.commit()
+
+    assert get_error(await paid_trainee.client.get("/account")) == (401, "unauthorized")
 
 
 async def test_deletion_succeeds_while_apple_is_unreachable(trainee, context, monkeypatch):
