@@ -9,11 +9,12 @@ import { readRows } from '@/db/reads';
 import { checkIns } from '@/db/schema/progress';
 import { writeRows } from '@/db/writes';
 import { deleteAllPhotos, processPendingPhotos, queuePhoto } from '@/features/photos/photo-queue';
-import { markPhotoDeleted, readPendingPhotos, readPhotos } from '@/features/photos/photo-rows';
+import { markPhotoDeleted, readPendingPhotos } from '@/features/photos/photo-rows';
 import type { PhotoContext } from '@/features/photos/use-photo-context';
 import type { PhotoStore } from '@/services/photo-store';
 import type { PhotoUploader } from '@/services/photo-uploader';
 import { startSyncEngine } from '@/sync/engine';
+import { readPhotos } from '@/testing/stored-photos';
 import { createTestDatabase } from '@/testing/test-database';
 
 import { startTemporaryApi, type TemporaryApi, type TestUser } from '../../dev/testing/temporary-api';

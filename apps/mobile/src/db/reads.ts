@@ -10,6 +10,9 @@ interface ReadOptions {
   limit?: number;
 }
 
+/** The rows that a list reads when it opens, and adds each time it reaches its end. */
+export const PAGE_SIZE = 20;
+
 const NO_LIMIT = -1;
 
 function selectRows(database: Queryable, table: SyncedTable, options: ReadOptions): Promise<unknown[]> {

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { desc } from 'drizzle-orm';
 import { router } from 'expo-router';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
@@ -11,23 +10,27 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
-import { readRows } from '@/db/reads';
 import { checkIns, type CheckIn } from '@/db/schema/progress';
 import { ExpiredNotice } from '@/features/paywall/expired-notice';
 import { useAccess } from '@/features/paywall/use-access';
 import { useLocalMutation } from '@/hooks/use-local-mutation';
-import { useLocalQuery } from '@/hooks/use-local-query';
+import { usePagedQuery } from '@/hooks/use-paged-query';
 import { useProfile } from '@/hooks/use-profile';
 import { useToday } from '@/hooks/use-today';
 import { useFormat } from '@/i18n/use-format';
 
 import { deleteCheckIn } from './check-in-mutations';
+import { readCheckInHistory, type CheckInHistoryRow } from './check-in-queries';
 import { CheckInRow } from './check-in-row';
 
 const LIST_PADDING = { paddingBottom: 32 };
 
-/** rows is newest first. */
-function CheckInList({ rows }: { rows: CheckIn[] }): ReactNode {
+interface CheckInListProps {
+  rows: CheckInHistoryRow[];
+  onEndReached: () => void;
+}
+
+function CheckInList({ rows, onEndReached }: CheckInListProps): ReactNode {
   const { t } = useTranslation(['checkIn', 'common']);
   const { formatDate, formatWeight } = useFormat();
   const { isEntitled, requireAccess } = useAccess();
@@ -68,12 +71,13 @@ function CheckInList({ rows }: { rows: CheckIn[] }): ReactNode {
   return (
     <FlashList
       data={rows}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
+      onEndReached={onEndReached}
+      keyExtractor={({ checkIn }) => checkIn.id}
+      renderItem={({ item: { checkIn, previousWeightKg } }) => (
         <CheckInRow
-          checkIn={item}
-          previousWeightKg={rows[index + 1]?.weightKg ?? startWeightKg}
-          onDelete={() => void confirmDeletion(item)}
+          checkIn={checkIn}
+          previousWeightKg={previousWeightKg ?? startWeightKg}
+          onDelete={() => void confirmDeletion(checkIn)}
         />
       )}
       ListHeaderComponent={isEntitled ? <Text variant="secondary">{t('history.hint')}</Text> : null}
@@ -85,16 +89,16 @@ function CheckInList({ rows }: { rows: CheckIn[] }): ReactNode {
 
 export function CheckInHistoryScreen(): ReactNode {
   const { t } = useTranslation('checkIn');
-  const query = useLocalQuery({
+  const { query, loadNextPage } = usePagedQuery({
     key: ['checkIns'],
     tables: [checkIns],
-    read: (database) => readRows(database, checkIns, { orderBy: [desc(checkIns.date)] }),
+    read: readCheckInHistory,
   });
   return (
     <Screen layout="fixed" header={<Header title={t('history.title')} />} contentClassName="gap-3 px-5">
       <ExpiredNotice />
       <QueryState query={query} skeletonHeights={[76, 76, 76]}>
-        {(rows) => <CheckInList rows={rows} />}
+        {(rows) => <CheckInList rows={rows} onEndReached={loadNextPage} />}
       </QueryState>
     </Screen>
   );

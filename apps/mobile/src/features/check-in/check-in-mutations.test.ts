@@ -7,9 +7,9 @@ import { photos } from '@/db/schema/photos';
 import { checkIns } from '@/db/schema/progress';
 import { writeRows } from '@/db/writes';
 import { readTarget } from '@/features/nutrition/data/targets';
-import { readPhotos } from '@/features/photos/photo-rows';
 import { createCheckIn } from '@/testing/check-in-fixtures';
 import { createPlan, TEST_PROFILE } from '@/testing/plan-fixtures';
+import { readPhotos } from '@/testing/stored-photos';
 import { createTestDatabase } from '@/testing/test-database';
 
 import { deleteCheckIn, saveCheckIn, type CheckInInput } from './check-in-mutations';

@@ -30,3 +30,17 @@ export async function readPreviousWeight(database: Queryable, date: LocalDate): 
   const dayOneDate = await readDayOneDate(database);
   return profile && dayOneDate ? { date: dayOneDate, weightKg: profile.startWeightKg } : null;
 }
+
+export interface CheckInHistoryRow {
+  checkIn: CheckIn;
+  /** Undefined for the first check-in. */
+  previousWeightKg: number | undefined;
+}
+
+/** The latest limit check-ins, newest first. */
+export async function readCheckInHistory(database: Queryable, limit: number): Promise<CheckInHistoryRow[]> {
+  const rows = await readRows(database, checkIns, { orderBy: [desc(checkIns.date)], limit: limit + 1 });
+  return rows
+    .slice(0, limit)
+    .map((checkIn, index) => ({ checkIn, previousWeightKg: rows[index + 1]?.weightKg }));
+}

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { usePhotos } from '@/features/photos/use-photos';
+import { usePendingPhotos } from '@/features/photos/use-photos';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { useFormat } from '@/i18n/use-format';
 
@@ -20,7 +20,7 @@ export function CheckInResult({ checkIn, previousWeight, targetUpdate }: CheckIn
   const { t } = useTranslation(['checkIn', 'common']);
   const { formatDate, formatWeight, formatWeightChange } = useFormat();
   const { isOffline } = useSyncStatus();
-  const { data: photos = [] } = usePhotos();
+  const { data: photos = [] } = usePendingPhotos();
   const isPhotoQueued = photos.some(({ id, state }) => id === checkIn.photoId && state === 'queued');
 
   return (

@@ -9,17 +9,28 @@ import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import type { SessionSummary } from '@/features/training/session-summaries';
+import {
+  readFinishedSessions,
+  SESSION_TABLES,
+  type SessionSummary,
+} from '@/features/training/session-summaries';
+import { useTrainingStats } from '@/features/training/use-training-stats';
+import { usePagedQuery } from '@/hooks/use-paged-query';
 import { useFormat } from '@/i18n/use-format';
 
 import { HistoryRow } from './history-row';
-import { useFinishedSessions } from './use-finished-sessions';
 
-function SessionList({ sessions }: { sessions: SessionSummary[] }): ReactNode {
+interface SessionListProps {
+  sessions: SessionSummary[];
+  onEndReached: () => void;
+}
+
+function SessionList({ sessions, onEndReached }: SessionListProps): ReactNode {
   const { formatDate } = useFormat();
   return (
     <FlashList
       data={sessions}
+      onEndReached={onEndReached}
       keyExtractor={(session) => session.id}
       contentContainerStyle={{ paddingBottom: 32 }}
       showsVerticalScrollIndicator={false}
@@ -43,8 +54,13 @@ function SessionList({ sessions }: { sessions: SessionSummary[] }): ReactNode {
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation(['history', 'common']);
-  const query = useFinishedSessions();
-  const overline = query.data ? t('sessionCount', { count: query.data.length }) : ' ';
+  const { query, loadNextPage } = usePagedQuery({
+    key: ['finishedSessions'],
+    tables: SESSION_TABLES,
+    read: readFinishedSessions,
+  });
+  const { data: stats } = useTrainingStats();
+  const overline = stats ? t('sessionCount', { count: stats.sessionCount }) : ' ';
 
   return (
     <Screen
@@ -55,7 +71,7 @@ export function HistoryScreen(): ReactNode {
       <QueryState query={query} skeletonHeights={[64, 64, 64, 64, 64]}>
         {(sessions) =>
           sessions.length > 0 ? (
-            <SessionList sessions={sessions} />
+            <SessionList sessions={sessions} onEndReached={loadNextPage} />
           ) : (
             <EmptyState
               icon={History}

@@ -1,11 +1,18 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from '@aplomb/core';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Database } from '@/db/database';
+import { PAGE_SIZE } from '@/db/reads';
+import { sessionLogs, setLogs } from '@/db/schema/sessions';
+import { writeRows } from '@/db/writes';
 import { finishSession } from '@/features/training/session-store';
 import { renderApp } from '@/testing/render-app';
 import { logSets, startPlannedSession } from '@/testing/session-fixtures';
+import { createSessionRows } from '@/testing/sync-rows';
 
 const TODAY = '2027-01-11';
+const LONG_HISTORY_COUNT = 2 * PAGE_SIZE + 5;
 const FIRST_SET = /^Correct Push-up, set 1/;
 
 /** Six of twelve sets: 100 push-ups by mistake, and then five sets of 10 reps. */
@@ -14,6 +21,27 @@ async function playSession({ database }: { database: Database }): Promise<void> 
   await logSets(database, sessionLogId, 1, 100);
   await logSets(database, sessionLogId, 5);
   await finishSession(database, sessionLogId);
+}
+
+/** LONG_HISTORY_COUNT sessions on consecutive days, and a later one that closed without a set. */
+async function storeLongHistory({ database }: { database: Database }): Promise<void> {
+  const rows = Array.from({ length: LONG_HISTORY_COUNT + 1 }, (_, index) =>
+    createSessionRows(index === 0 ? 0 : 1, { date: addDays(TODAY, -1 - index) }),
+  );
+  await writeRows(
+    database,
+    sessionLogs,
+    rows.map(({ session }) => session),
+  );
+  await writeRows(
+    database,
+    setLogs,
+    rows.flatMap(({ sets }) => sets),
+  );
+}
+
+function getList() {
+  return screen.UNSAFE_getByType(FlashList);
 }
 
 async function pressButton(name: string | RegExp): Promise<void> {
@@ -25,6 +53,23 @@ describe('session history', () => {
     await renderApp({ url: '/history' });
 
     expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+  });
+
+  it('counts every session while only the first page is loaded', async () => {
+    await renderApp({ url: '/history', prepare: storeLongHistory });
+
+    expect(await screen.findByText(`${LONG_HISTORY_COUNT} sessions`)).toBeOnTheScreen();
+    await waitFor(() => expect(getList().props.data).toHaveLength(PAGE_SIZE));
+  });
+
+  it('adds a page at the end of the list without remounting it', async () => {
+    await renderApp({ url: '/history', prepare: storeLongHistory });
+    const list = await waitFor(getList);
+
+    act(() => list.props.onEndReached());
+
+    await waitFor(() => expect(list.props.data).toHaveLength(2 * PAGE_SIZE));
+    expect(getList()).toBe(list);
   });
 
   it('updates the record when a mistyped set is corrected', async () => {

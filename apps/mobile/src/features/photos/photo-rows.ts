@@ -4,9 +4,9 @@ import { upsertRows } from '@/db/bulk';
 import type { Queryable } from '@/db/database';
 import { photos, type Photo } from '@/db/schema/photos';
 
-/** Oldest first, queued photos included. */
-export function readPhotos(database: Queryable): Promise<Photo[]> {
-  return database.select().from(photos).where(ne(photos.state, 'deleted')).orderBy(asc(photos.takenAt));
+/** Queued photos included. */
+export async function countPhotos(database: Queryable): Promise<number> {
+  return database.$count(photos, ne(photos.state, 'deleted'));
 }
 
 export async function readDayOnePhoto(database: Queryable): Promise<Photo | null> {

@@ -4,8 +4,9 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { PhotoUploader } from '@/services/photo-uploader';
 import { createProjectionResponse } from '@/testing/projection-fixtures';
 import { renderApp } from '@/testing/render-app';
+import { readPhotos } from '@/testing/stored-photos';
 
-import { readPhotos, replaceDayOnePhoto } from './photo-rows';
+import { replaceDayOnePhoto } from './photo-rows';
 
 const mockJpegUri = 'data:image/jpeg;base64,/9j/';
 const mockImageContext = { renderAsync: jest.fn(), resize: jest.fn() };

@@ -1,9 +1,12 @@
 import { photos } from '@/db/schema/photos';
 import { useLocalQuery } from '@/hooks/use-local-query';
 
-import { readPhotos } from './photo-rows';
+import { countPhotos, readPendingPhotos } from './photo-rows';
 
-/** Oldest first, queued photos included. */
-export function usePhotos() {
-  return useLocalQuery({ key: ['photos'], tables: [photos], read: readPhotos });
+export function usePhotoCount() {
+  return useLocalQuery({ key: ['photoCount'], tables: [photos], read: countPhotos });
+}
+
+export function usePendingPhotos() {
+  return useLocalQuery({ key: ['pendingPhotos'], tables: [photos], read: readPendingPhotos });
 }

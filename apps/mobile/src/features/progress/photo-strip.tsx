@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, type ViewStyle } from 'react-native';
 
 import { mergeClasses } from '@/components/ui/merge-classes';
 import { Text } from '@/components/ui/text';
@@ -11,16 +11,27 @@ import type { ProgressPhoto } from './progress-photos';
 
 const ITEM_WIDTH = 62;
 const VISIBLE_ITEM_COUNT = 5;
+const INVERTED_LEFT_ALIGNMENT: ViewStyle = { flexGrow: 1, justifyContent: 'flex-end' };
 
 interface PhotoStripProps {
   label: string;
   photos: readonly ProgressPhoto[];
+  /** The order of photos. The strip shows the oldest on the left in both orders. */
+  isNewestFirst: boolean;
   selectedPhoto: ProgressPhoto;
   onSelect: (photoId: string) => void;
+  onEndReached: () => void;
 }
 
 /** Virtualized, because each mounted thumbnail downloads its photo. */
-export function PhotoStrip({ label, photos, selectedPhoto, onSelect }: PhotoStripProps): ReactNode {
+export function PhotoStrip({
+  label,
+  photos,
+  isNewestFirst,
+  selectedPhoto,
+  onSelect,
+  onEndReached,
+}: PhotoStripProps): ReactNode {
   const { formatDate } = useFormat();
   return (
     <FlatList
@@ -28,6 +39,9 @@ export function PhotoStrip({ label, photos, selectedPhoto, onSelect }: PhotoStri
       role="radiogroup"
       aria-label={label}
       data={photos}
+      inverted={isNewestFirst}
+      onEndReached={onEndReached}
+      contentContainerStyle={isNewestFirst && INVERTED_LEFT_ALIGNMENT}
       extraData={selectedPhoto.id}
       initialScrollIndex={Math.max(0, photos.indexOf(selectedPhoto) - VISIBLE_ITEM_COUNT + 2)}
       getItemLayout={(_, index) => ({ index, length: ITEM_WIDTH, offset: ITEM_WIDTH * index })}

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { showToast } from '@/components/ui/toast';
 import { useDeletePhotos } from '@/features/photos/use-delete-photos';
-import { usePhotos } from '@/features/photos/use-photos';
+import { usePhotoCount } from '@/features/photos/use-photos';
 
 import { ExportRow } from './export-row';
 import { RequestRow } from './request-row';
@@ -18,7 +18,7 @@ import { useSyncSummary } from './use-sync-summary';
 function DeletePhotosRow(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const deletePhotos = useDeletePhotos();
-  const photoCount = usePhotos().data?.length ?? 0;
+  const photoCount = usePhotoCount().data ?? 0;
 
   function startDeletion(): void {
     deletePhotos.mutate(undefined, { onSuccess: () => showToast({ message: t('deletePhotos.done') }) });

@@ -1,5 +1,5 @@
 import { calculateSessionXp, isFinishedSession, type DaySession, type LocalDate } from '@aplomb/core';
-import { and, asc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, exists, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '@/db/database';
 import { sessionLogs, setLogs } from '@/db/schema/sessions';
@@ -17,9 +17,10 @@ const MILLISECONDS_PER_MINUTE = 60_000;
 
 export const SESSION_TABLES = [sessionLogs, setLogs];
 
-/** The sessions that match where, oldest first. A session that closed without a set is left out. */
-export async function findSessionSummaries(database: Queryable, where?: SQL): Promise<SessionSummary[]> {
-  const rows = await database
+const IS_SET_OF_SESSION = and(eq(setLogs.sessionLogId, sessionLogs.id), isNull(setLogs.deletedAt));
+
+function selectSessions(database: Queryable, where?: SQL) {
+  return database
     .select({
       id: sessionLogs.id,
       date: sessionLogs.date,
@@ -28,18 +29,29 @@ export async function findSessionSummaries(database: Queryable, where?: SQL): Pr
       isExtra: sessionLogs.isExtra,
       nameKey: sql<string>`${sessionLogs.prescription} ->> 'nameKey'`,
       plannedSetCount: sql<number>`(select total(value ->> 'sets') from json_each(${sessionLogs.prescription}, '$.items'))`,
-      completedSetCount: database.$count(
-        setLogs,
-        and(eq(setLogs.sessionLogId, sessionLogs.id), isNull(setLogs.deletedAt)),
-      ),
+      completedSetCount: database.$count(setLogs, IS_SET_OF_SESSION),
     })
     .from(sessionLogs)
-    .where(and(isNull(sessionLogs.deletedAt), sql`json_valid(${sessionLogs.prescription})`, where))
-    .orderBy(asc(sessionLogs.startedAt));
+    .where(and(isNull(sessionLogs.deletedAt), sql`json_valid(${sessionLogs.prescription})`, where));
+}
 
-  return rows
-    .filter((row) => row.endedAt === null || isFinishedSession(row))
-    .map((row) => ({ ...row, xp: row.endedAt === null ? 0 : calculateSessionXp(row) }));
+function addXp(row: Omit<SessionSummary, 'xp'>): SessionSummary {
+  return { ...row, xp: row.endedAt === null ? 0 : calculateSessionXp(row) };
+}
+
+/** The sessions that match where, oldest first. A session that closed without a set is left out. */
+export async function findSessionSummaries(database: Queryable, where?: SQL): Promise<SessionSummary[]> {
+  const rows = await selectSessions(database, where).orderBy(asc(sessionLogs.startedAt));
+  return rows.filter((row) => row.endedAt === null || isFinishedSession(row)).map(addXp);
+}
+
+/** The latest limit finished sessions, newest first. */
+export async function readFinishedSessions(database: Queryable, limit: number): Promise<SessionSummary[]> {
+  const hasSet = exists(database.select({ id: setLogs.id }).from(setLogs).where(IS_SET_OF_SESSION));
+  const rows = await selectSessions(database, and(isNotNull(sessionLogs.endedAt), hasSet))
+    .orderBy(desc(sessionLogs.startedAt))
+    .limit(limit);
+  return rows.map(addXp);
 }
 
 export async function readSessionInProgress(database: Queryable): Promise<SessionSummary | null> {
