@@ -6,7 +6,7 @@ import {
   type AchievementRule,
 } from './achievement-catalog';
 import { isFinishedSession, type DaySession, type TrainingDay } from './day-status';
-import { addDayToTotals, EMPTY_TRAINING_TOTALS, type TrainingTotals } from './totals';
+import { addDayToTotals, EMPTY_TRAINING_TOTALS } from './totals';
 import { calculateLevel, getSessionOutcome } from './xp';
 
 /** The sets of one exercise in one finished session. */
@@ -36,32 +36,38 @@ export interface Achievement {
   unlockedOn: LocalDate | null;
 }
 
-interface Sample {
-  date: LocalDate;
+/** Where the evaluation of one rule stands. value is in XP for a level and in seconds for hold time. */
+interface AchievementCounter {
   value: number;
+  unlockedOn: LocalDate | null;
 }
 
-function accumulateSamples<Entry extends { date: LocalDate }>(
+export type AchievementCounters = Partial<Record<AchievementCode, AchievementCounter>>;
+
+const EMPTY_COUNTER: AchievementCounter = { value: 0, unlockedOn: null };
+
+/** Computes a counter's next value from its current one. */
+interface CounterUpdate {
+  date: LocalDate;
+  getNextValue: (value: number) => number;
+}
+
+function listIncrements<Entry extends { date: LocalDate }>(
   entries: readonly Entry[],
   getIncrement: (entry: Entry) => number,
-): Sample[] {
-  let total = 0;
-  return entries.map((entry) => {
-    total += getIncrement(entry);
-    return { date: entry.date, value: total };
-  });
+): CounterUpdate[] {
+  return entries.map((entry) => ({ date: entry.date, getNextValue: (value) => value + getIncrement(entry) }));
 }
 
-function sampleTotals(
+function listTotalUpdates(
   days: readonly TrainingDay[],
   today: LocalDate,
-  getValue: (totals: TrainingTotals) => number,
-) {
-  let totals = EMPTY_TRAINING_TOTALS;
-  return days.map((day): Sample => {
-    totals = addDayToTotals(totals, day, today);
-    return { date: day.date, value: getValue(totals) };
-  });
+  field: 'streak' | 'totalXp',
+): CounterUpdate[] {
+  return days.map((day) => ({
+    date: day.date,
+    getNextValue: (value) => addDayToTotals({ ...EMPTY_TRAINING_TOTALS, [field]: value }, day, today)[field],
+  }));
 }
 
 function listDoneSessions(day: TrainingDay): DaySession[] {
@@ -70,56 +76,73 @@ function listDoneSessions(day: TrainingDay): DaySession[] {
   );
 }
 
-function listSamples(rule: AchievementRule, history: AchievementHistory, today: LocalDate): Sample[] {
+function listUpdates(rule: AchievementRule, history: AchievementHistory, today: LocalDate): CounterUpdate[] {
   const { days, volumes, checkInDates, foodDays } = history;
   switch (rule.metric) {
     case 'doneSessions':
-      return accumulateSamples(days, (day) => listDoneSessions(day).length);
+      return listIncrements(days, (day) => listDoneSessions(day).length);
     case 'extraSessions':
-      return accumulateSamples(
-        days,
-        (day) => listDoneSessions(day).filter((session) => session.isExtra).length,
-      );
+      return listIncrements(days, (day) => listDoneSessions(day).filter((session) => session.isExtra).length);
     case 'streak':
-      return sampleTotals(days, today, (totals) => totals.streak);
+      return listTotalUpdates(days, today, 'streak');
     case 'level':
-      return sampleTotals(days, today, (totals) => calculateLevel(totals.totalXp));
+      return listTotalUpdates(days, today, 'totalXp');
     case 'sets':
-      return accumulateSamples(days, (day) =>
+      return listIncrements(days, (day) =>
         sumBy(day.sessions.filter(isFinishedSession), (session) => session.completedSetCount),
       );
     case 'reps':
-      return accumulateSamples(volumes, (volume) => volume.repCount);
+      return listIncrements(volumes, (volume) => volume.repCount);
     case 'holdMinutes':
-      return accumulateSamples(volumes, (volume) => volume.holdSeconds).map(({ date, value }) => ({
-        date,
-        value: Math.floor(value / 60),
-      }));
+      return listIncrements(volumes, (volume) => volume.holdSeconds);
     case 'bestSet':
       return volumes
         .filter((volume) => rule.exerciseIds.includes(volume.exerciseId))
-        .map(({ date, bestValue }) => ({ date, value: bestValue }));
+        .map(({ date, bestValue }) => ({ date, getNextValue: (value) => Math.max(value, bestValue) }));
     case 'checkIns':
-      return checkInDates.map((date, index) => ({ date, value: index + 1 }));
+      return checkInDates.map((date) => ({ date, getNextValue: (value) => value + 1 }));
     case 'foodDays':
-      return accumulateSamples(foodDays, () => 1);
+      return listIncrements(foodDays, () => 1);
     case 'proteinDays':
-      return accumulateSamples(foodDays, (day) => (day.isProteinTargetMet ? 1 : 0));
+      return listIncrements(foodDays, (day) => (day.isProteinTargetMet ? 1 : 0));
   }
 }
 
-function getProgress(rule: AchievementRule, samples: Sample[]): number {
-  // A broken streak starts over, so its progress is the current value and not the best one.
-  if (rule.metric === 'streak') return samples.at(-1)?.value ?? 0;
-  return samples.reduce((best, sample) => Math.max(best, sample.value), 0);
+/** Converts a counter's value to the unit of the rule's goal. */
+function getProgress({ metric }: AchievementRule, value: number): number {
+  if (metric === 'level') return calculateLevel(value);
+  return metric === 'holdMinutes' ? Math.floor(value / 60) : value;
 }
 
-export function evaluateAchievements(history: AchievementHistory, today: LocalDate): Achievement[] {
+/** history must be later than everything counted in initialCounters. */
+export function calculateAchievementCounters(
+  history: AchievementHistory,
+  today: LocalDate,
+  initialCounters: AchievementCounters = {},
+): AchievementCounters {
+  const counters: AchievementCounters = {};
+  for (const rule of ACHIEVEMENT_RULES) {
+    let { value, unlockedOn } = initialCounters[rule.code] ?? EMPTY_COUNTER;
+    for (const { date, getNextValue } of listUpdates(rule, history, today)) {
+      value = getNextValue(value);
+      if (unlockedOn === null && getProgress(rule, value) >= rule.goal) unlockedOn = date;
+    }
+    counters[rule.code] = { value, unlockedOn };
+  }
+  return counters;
+}
+
+/** history must be later than everything counted in initialCounters. */
+export function evaluateAchievements(
+  history: AchievementHistory,
+  today: LocalDate,
+  initialCounters?: AchievementCounters,
+): Achievement[] {
+  const counters = calculateAchievementCounters(history, today, initialCounters);
   return ACHIEVEMENT_RULES.map((rule) => {
     const { code, category, goal } = rule;
-    const samples = listSamples(rule, history, today);
-    const unlockedOn = samples.find((sample) => sample.value >= goal)?.date ?? null;
-    return { code, category, goal, unlockedOn, progress: unlockedOn ? goal : getProgress(rule, samples) };
+    const { value, unlockedOn } = counters[code] ?? EMPTY_COUNTER;
+    return { code, category, goal, unlockedOn, progress: unlockedOn ? goal : getProgress(rule, value) };
   });
 }
 

@@ -1,5 +1,5 @@
-import type { SessionProgress } from '@aplomb/core';
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { AchievementCounters, SessionProgress, TrainingTotals } from '@aplomb/core';
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { json } from '../columns';
 
@@ -10,13 +10,14 @@ export const sessionProgresses = sqliteTable('sessionProgresses', {
 });
 
 /**
- * At most one row: the training totals up to and including lastDate. It is a cache. The triggers of the
- * `invalidate_training_checkpoint` migration delete it when a plan or a log that it covers changes.
+ * A cache with at most one row of each kind: the figures up to and including lastDate, in the column that kind names.
+ * The triggers of the `invalidate_training_checkpoint` and `add_achievement_checkpoint` migrations delete a row when
+ * a plan or a log that it covers changes.
  */
 export const trainingCheckpoints = sqliteTable('trainingCheckpoints', {
-  lastDate: text().primaryKey(),
-  totalXp: integer().notNull(),
-  streak: integer().notNull(),
-  bestStreak: integer().notNull(),
-  sessionCount: integer().notNull(),
+  kind: text({ enum: ['totals', 'achievements'] }).primaryKey(),
+  lastDate: text().notNull(),
+  totals: json<TrainingTotals>(),
+  achievements: json<{ serializedRules: string; counters: AchievementCounters }>(),
 });
+export type TrainingCheckpoint = typeof trainingCheckpoints.$inferSelect;

@@ -1,5 +1,5 @@
 import type { AchievementHistory, ExerciseVolume, LocalDate } from '@aplomb/core';
-import { and, asc, desc, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 
 import type { Queryable } from '@/db/database';
 import { foodEntries, nutritionTargets } from '@/db/schema/nutrition';
@@ -7,6 +7,7 @@ import { checkIns } from '@/db/schema/progress';
 import { sessionLogs, setLogs } from '@/db/schema/sessions';
 import {
   EARLIEST_DATE,
+  LATEST_DATE,
   readTrainingDays,
   TRAINING_TABLES,
   type StoredTrainingDay,
@@ -19,7 +20,7 @@ interface StoredHistory extends AchievementHistory {
   volumes: (ExerciseVolume & { sessionLogId: string })[];
 }
 
-function readVolumes(database: Queryable): Promise<StoredHistory['volumes']> {
+function readVolumes(database: Queryable, startDate: LocalDate): Promise<StoredHistory['volumes']> {
   return database
     .select({
       sessionLogId: sessionLogs.id,
@@ -31,12 +32,19 @@ function readVolumes(database: Queryable): Promise<StoredHistory['volumes']> {
     })
     .from(setLogs)
     .innerJoin(sessionLogs, eq(sessionLogs.id, setLogs.sessionLogId))
-    .where(and(isNull(setLogs.deletedAt), isNull(sessionLogs.deletedAt), isNotNull(sessionLogs.endedAt)))
+    .where(
+      and(
+        between(sessionLogs.date, startDate, LATEST_DATE),
+        isNull(setLogs.deletedAt),
+        isNull(sessionLogs.deletedAt),
+        isNotNull(sessionLogs.endedAt),
+      ),
+    )
     .groupBy(sessionLogs.id, setLogs.exerciseId)
     .orderBy(asc(sessionLogs.date));
 }
 
-function readFoodDays(database: Queryable): Promise<AchievementHistory['foodDays']> {
+function readFoodDays(database: Queryable, startDate: LocalDate): Promise<AchievementHistory['foodDays']> {
   // A target applies from its date until the next one.
   const proteinTarget = database
     .select({ proteinG: nutritionTargets.proteinG })
@@ -52,23 +60,39 @@ function readFoodDays(database: Queryable): Promise<AchievementHistory['foodDays
       ),
     })
     .from(foodEntries)
-    .where(isNull(foodEntries.deletedAt))
+    .where(and(between(foodEntries.date, startDate, LATEST_DATE), isNull(foodEntries.deletedAt)))
     .groupBy(foodEntries.date)
     .orderBy(asc(foodEntries.date));
 }
 
-export async function readAchievementHistory(database: Queryable, today: LocalDate): Promise<StoredHistory> {
+/** The history from startDate on. */
+export async function readAchievementHistory(
+  database: Queryable,
+  today: LocalDate,
+  startDate: LocalDate = EARLIEST_DATE,
+): Promise<StoredHistory> {
   const [days, volumes, foodDays, checkInRows] = await Promise.all([
-    readTrainingDays(database, EARLIEST_DATE, today),
-    readVolumes(database),
-    readFoodDays(database),
+    readTrainingDays(database, startDate, today),
+    readVolumes(database, startDate),
+    readFoodDays(database, startDate),
     database
       .select({ date: checkIns.date })
       .from(checkIns)
-      .where(isNull(checkIns.deletedAt))
+      .where(and(between(checkIns.date, startDate, LATEST_DATE), isNull(checkIns.deletedAt)))
       .orderBy(asc(checkIns.date)),
   ]);
   return { days, volumes, foodDays, checkInDates: checkInRows.map(({ date }) => date) };
+}
+
+/** The part of history up to and including lastDate. */
+export function truncateHistory(history: AchievementHistory, lastDate: LocalDate): AchievementHistory {
+  const isCovered = ({ date }: { date: LocalDate }) => date <= lastDate;
+  return {
+    days: history.days.filter(isCovered),
+    volumes: history.volumes.filter(isCovered),
+    foodDays: history.foodDays.filter(isCovered),
+    checkInDates: history.checkInDates.filter((date) => date <= lastDate),
+  };
 }
 
 export function omitSession(history: StoredHistory, sessionLogId: string): StoredHistory {

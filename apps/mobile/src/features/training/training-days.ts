@@ -9,7 +9,7 @@ import { sessionLogs } from '@/db/schema/sessions';
 import { findSessionSummaries, SESSION_TABLES, type SessionSummary } from './session-summaries';
 
 export const EARLIEST_DATE = '0001-01-01';
-const LATEST_DATE = '9999-12-31';
+export const LATEST_DATE = '9999-12-31';
 export const TRAINING_TABLES = [plans, planDays, ...SESSION_TABLES];
 
 export interface StoredTrainingDay extends TrainingDay {

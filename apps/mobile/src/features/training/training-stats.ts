@@ -5,39 +5,32 @@ import {
   type LocalDate,
   type TrainingTotals,
 } from '@aplomb/core';
-import { lt } from 'drizzle-orm';
 
 import type { Queryable } from '@/db/database';
-import { trainingCheckpoints } from '@/db/schema/training';
 
+import { getCheckpointDate, readCheckpoint, storeCheckpoint } from './checkpoints';
 import { EARLIEST_DATE, readTrainingDays } from './training-days';
 
 export interface TrainingStats extends TrainingTotals {
   level: number;
 }
 
-// Yesterday stays out of the checkpoint, because its session can still be running after midnight.
-const CHECKPOINT_AGE_DAYS = 2;
-
 /** Adds the recent days to the stored checkpoint, so that the cost does not grow with the history. */
 export function readTrainingStats(database: Queryable, today: LocalDate): Promise<TrainingStats> {
   return database.transaction(async (transaction) => {
-    const [checkpoint] = await transaction
-      .select()
-      .from(trainingCheckpoints)
-      .where(lt(trainingCheckpoints.lastDate, today));
-    const startDate = checkpoint ? addDays(checkpoint.lastDate, 1) : EARLIEST_DATE;
+    const checkpoint = await readCheckpoint(transaction, 'totals', today);
+    const initialTotals = checkpoint?.totals ?? undefined;
+    const startDate = checkpoint && initialTotals ? addDays(checkpoint.lastDate, 1) : EARLIEST_DATE;
     const days = await readTrainingDays(transaction, startDate, today);
 
-    const lastDate = addDays(today, -CHECKPOINT_AGE_DAYS);
+    const lastDate = getCheckpointDate(today);
     if (startDate <= lastDate) {
       const coveredDays = days.filter((day) => day.date <= lastDate);
-      const coveredTotals = calculateTrainingTotals(coveredDays, today, checkpoint);
-      await transaction.delete(trainingCheckpoints);
-      await transaction.insert(trainingCheckpoints).values({ ...coveredTotals, lastDate });
+      const coveredTotals = calculateTrainingTotals(coveredDays, today, initialTotals);
+      await storeCheckpoint(transaction, { kind: 'totals', lastDate, totals: coveredTotals });
     }
 
-    const { totalXp, streak, bestStreak, sessionCount } = calculateTrainingTotals(days, today, checkpoint);
-    return { totalXp, streak, bestStreak, sessionCount, level: calculateLevel(totalXp) };
+    const totals = calculateTrainingTotals(days, today, initialTotals);
+    return { ...totals, level: calculateLevel(totals.totalXp) };
   });
 }
