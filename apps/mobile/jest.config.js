@@ -40,5 +40,5 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file loads the app, which is slow with a cold transform cache.
-  testTimeout: 180_000,
+  testTimeout: 400_000,
 };

@@ -59,7 +59,8 @@ function toEntitlement(transaction: Transaction | null): StoreEntitlement {
 
 /** A store that keeps one purchase per account. Managing the subscription switches its renewal off or on. */
 export function createFakeBilling(tokenStore: TokenStore, getProducts: Billing['getProducts']): FakeBilling {
-  const getStorageKey = async () => `dev.purchase.${(await tokenStore.read())?.user.id}`;
+  const getUserId = async () => (await tokenStore.read())?.user.id;
+  const getStorageKey = async () => `dev.purchase.${await getUserId()}`;
 
   async function readTransaction(): Promise<Transaction | null> {
     const text = await AsyncStorage.getItem(await getStorageKey());
@@ -93,9 +94,15 @@ export function createFakeBilling(tokenStore: TokenStore, getProducts: Billing['
       await writeTransaction({ ...transaction, renews: !transaction.renews });
     },
     async simulateExpiry() {
-      const transaction = await readTransaction();
-      if (transaction)
-        await writeTransaction({ ...transaction, renews: false, expiresAt: dayjs().toISOString() });
+      const now = dayjs().toISOString();
+      // A test login's purchase was posted by dev/seed, under this transaction id.
+      const transaction = (await readTransaction()) ?? {
+        transactionId: `seed-${await getUserId()}`,
+        productId: 'monthly',
+        purchasedAt: now,
+        isTrial: false,
+      };
+      await writeTransaction({ ...transaction, renews: false, expiresAt: now });
     },
   };
 }

@@ -81,7 +81,7 @@ export function DevPanel({ services }: { services: FakeServices }): ReactNode {
         ))}
       </Section>
       <OutcomeChips name="billing" title="Purchase" />
-      <Button label="Expire the last purchase" variant="outline" size="small" onPress={expirePurchase} />
+      <Button label="Expire the subscription now" variant="outline" size="small" onPress={expirePurchase} />
       <OutcomeChips name="appleSignIn" title="Apple sign-in" />
       <OutcomeChips name="activity" title="Health data" />
       <OutcomeChips name="notificationPermission" title="Notification permission" />

@@ -26,7 +26,7 @@ export function OfferHero(): ReactNode {
             {t('headline')}
           </Text>
         </View>
-        <AthleteStill name="paywall" className="h-28 w-[52%]" />
+        <AthleteStill name="paywall" className="h-28 w-[46%]" />
       </View>
       {plan && (
         <ValueRow
