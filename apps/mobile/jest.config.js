@@ -1,3 +1,4 @@
+const os = require('node:os');
 const path = require('node:path');
 
 const ESM_PACKAGES = [
@@ -39,6 +40,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // Jest's default of one less than the core count would run everything serially on two cores.
+  maxWorkers: Math.max(2, os.availableParallelism() - 1),
   // The first test of a file loads the app, which is slow with a cold transform cache.
   testTimeout: 400_000,
 };

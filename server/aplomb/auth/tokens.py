@@ -51,7 +51,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     token_id, user_id = verify_signature(token, settings.jwt_secret.get_secret_value())
     row = (await session.execute(SELECT_TOKEN, {"token_id": token_id})).one_or_none()
     now = datetime.now(UTC)
-    if row is None and await session.get(DeletedAccount, hash_user_id(user_id)):
+    if row is None and await session.get(DeletedAccount, hash_user_id(user_id)) is not None:
         raise AccountDeletedError
     if row is None or row.expires_at <= now:
         raise UnauthorizedError
