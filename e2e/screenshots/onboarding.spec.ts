@@ -58,3 +58,10 @@ test('onboarding', async ({ app, context }) => {
   await app.pressButton('common:actions.continue');
   await app.capture('onboarding-weekdays-blocked');
 });
+
+test('welcome after a revoked token', async ({ app }) => {
+  const { api } = await app.signIn('free');
+  await api.POST('/auth/logout');
+  await app.expectText('signIn:welcome.sessionExpired');
+  await app.capture('sign-in-9-session-expired');
+});

@@ -47,3 +47,14 @@ test('loading and a failed purchase', async ({ app, page }) => {
   await app.expectText('paywall:outcome.failed');
   await app.capture('paywall-failed');
 });
+
+for (const outcome of ['cancelled', 'unavailable'] as const) {
+  test(`a purchase that ends as ${outcome}`, async ({ app }) => {
+    await app.setOutcomes({ billing: outcome });
+    await app.signIn('free');
+    await app.pressButton('home:free.action');
+    await app.pressButton('paywall:startTrial');
+    await app.expectText(`paywall:outcome.${outcome}`);
+    await app.capture(`paywall-${outcome}`);
+  });
+}

@@ -133,3 +133,15 @@ for (const kind of ['free', 'expired'] as const) {
     await app.capture(`progress-${kind}`);
   });
 }
+
+for (const outcome of ['denied', 'empty', 'unavailable'] as const) {
+  test(`health data that is ${outcome}`, async ({ app }) => {
+    await app.setOutcomes({ activity: outcome });
+    await app.signIn('paid', { historyWeeks: 0 });
+    await app.openTab('progress');
+    if (outcome !== 'unavailable') await app.pressButton('activity:connect');
+    await app.expectText(`activity:states.${outcome}.title`);
+    await scrollToText(app, 'activity:title');
+    await app.capture(`progress-activity-${outcome}`);
+  });
+}
