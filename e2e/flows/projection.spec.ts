@@ -1,5 +1,5 @@
 import { expect, test } from '../support/app';
-import { installCamera } from '../support/photos';
+import { installCamera, pressShutter } from '../support/photos';
 
 test('a camera photo is read by the model and adjusts the projection', async ({ app }) => {
   await installCamera(app, 'male-25');
@@ -10,7 +10,7 @@ test('a camera photo is read by the model and adjusts the projection', async ({ 
   await app.pressButton('projection:photo.add');
   await app.pressButton('photos:takePhoto');
   await app.getControl('checkbox', 'photos:camera.timerLabel', { seconds: 10 }).click();
-  await app.pressButton('photos:camera.shutter');
+  await pressShutter(app);
   await app.pressButton('photos:review.use');
 
   await app.expectText('projection:source.photo');

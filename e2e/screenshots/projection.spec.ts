@@ -1,7 +1,13 @@
 import { test, type App } from '../support/app';
 import { API_URL } from '../support/environment';
 import { answerOnboarding } from '../support/onboarding';
-import { chooseFromLibrary, getPhotoPath, installCamera, UNDECODABLE_FILE } from '../support/photos';
+import {
+  chooseFromLibrary,
+  getPhotoPath,
+  installCamera,
+  UNDECODABLE_FILE,
+  pressShutter,
+} from '../support/photos';
 
 function selectHorizon(app: App, count: number): Promise<void> {
   return app.getControl('radio', 'common:months', { count }).click();
@@ -21,7 +27,7 @@ test('day-one photo and first projection', async ({ app, page }) => {
 
   await app.pressButton('photos:takePhoto');
   await app.capture('photo-3-camera');
-  await app.pressButton('photos:camera.shutter');
+  await pressShutter(app);
   await app.capture('photo-4-timer');
   await app.expectText('photos:review.hint');
   await app.capture('photo-5-review');

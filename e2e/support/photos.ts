@@ -42,3 +42,11 @@ export async function installCamera(app: App, photoName: string): Promise<void> 
     };
   }, dataUri);
 }
+
+/** In a browser, expo-camera reports that it is ready before the stream has a frame to capture. */
+export async function pressShutter(app: App): Promise<void> {
+  await app.page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+  await app.pressButton('photos:camera.shutter');
+}
