@@ -9,6 +9,7 @@ import {
   type ApiClient,
 } from '@aplomb/mobile/src/api/client';
 
+import { issueSignInCode } from '../post-dev-route';
 import type { Change, Schemas } from './changes';
 
 const PHOTO_DIRECTORY = path.join(__dirname, '../../e2e/fixtures/photos');
@@ -23,26 +24,9 @@ export interface SeedClient {
   api: ApiClient;
 }
 
-/** For the dev routes, which the OpenAPI types do not cover, and for uploads. */
-async function postRequest<Result>(url: string, body: object, token?: string): Promise<Result> {
-  const isForm = body instanceof FormData;
-  const response = await fetchWithTimeout(
-    new Request(url, {
-      method: 'POST',
-      headers: {
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(!isForm && { 'Content-Type': 'application/json' }),
-      },
-      body: isForm ? body : JSON.stringify(body),
-    }),
-  );
-  if (!response.ok) throw new Error(`POST ${url} returned ${response.status}: ${await response.text()}`);
-  return response.json();
-}
-
 /** Creates the account if it does not exist. */
 export async function signIn(apiUrl: string, email: string, locale: Locale): Promise<SeedClient> {
-  const { code } = await postRequest<{ code: string }>(`${apiUrl}/dev/sign-in-codes`, { email, locale });
+  const code = await issueSignInCode(apiUrl, email, locale);
   const options = { baseUrl: apiUrl, fetch: fetchWithTimeout };
   const { token, user } = await getResponseData(
     createApiClient(options).POST('/auth/verify', { body: { email, code } }),
@@ -76,7 +60,16 @@ export async function uploadPhoto(
   );
   form.append('kind', kind);
   form.append('takenAt', takenAt);
-  return (await postRequest<Schemas['Photo']>(`${apiUrl}/photos`, form, token)).id;
+  const response = await fetchWithTimeout(
+    new Request(`${apiUrl}/photos`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${token}` },
+      body: form,
+    }),
+  );
+  if (!response.ok) throw new Error(`POST /photos returned ${response.status}: ${await response.text()}`);
+  const photo: Schemas['Photo'] = await response.json();
+  return photo.id;
 }
 
 /** Posts the receipt of a monthly subscription that was cancelled, or of a pass. It replaces the previous one. */

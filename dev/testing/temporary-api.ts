@@ -8,6 +8,8 @@ import * as v from 'valibot';
 
 import { createApiClient, getResponseData, type ApiClient } from '@/api/client';
 
+import { issueSignInCode } from '../post-dev-route';
+
 export interface TestUser {
   email: string;
   token: string;
@@ -37,12 +39,7 @@ const addressSchema = v.pipe(
 );
 
 async function signIn(apiUrl: string, email = `${randomUUID()}@example.com`): Promise<TestUser> {
-  const response = await fetch(`${apiUrl}/dev/sign-in-codes`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ email, locale: 'en' }),
-  });
-  const { code } = v.parse(v.object({ code: v.string() }), await response.json());
+  const code = await issueSignInCode(apiUrl, email, 'en');
   const anonymousApi = createApiClient({ baseUrl: apiUrl });
   const { token, user } = await getResponseData(anonymousApi.POST('/auth/verify', { body: { email, code } }));
   return { email, token, userId: user.id, api: createApiClient({ baseUrl: apiUrl, getToken: () => token }) };
